@@ -1,0 +1,43 @@
+import moment from "moment-timezone";
+
+import { addDays, DAY, MINUTE, utcDay, utcMidnight, type Day } from "./dates";
+import type { Span } from "./spans";
+
+export const zoneNames = (): string[] => moment.tz.names();
+
+/** The zone database's spelling of a name typed in any case. */
+export const knownZoneName = (name: string): string | undefined =>
+  zoneNames().find((known) => known.toLowerCase() === name.toLowerCase());
+
+function zoneNamed(name: string) {
+  const zone = moment.tz.zone(name);
+  if (!zone) throw new RangeError(`Unknown time zone: ${name}`);
+  return zone;
+}
+
+/** The instant moved so that its UTC fields read what the zone's clocks show. */
+const wallTime = (instant: number, timeZone: string) => instant - zoneNamed(timeZone).utcOffset(instant) * MINUTE;
+
+export const dayAt = (instant: number, timeZone: string): Day => utcDay(wallTime(instant, timeZone));
+
+/** What the zone's clocks show, in minutes after 00:00. */
+export const minuteAt = (instant: number, timeZone: string): number =>
+  Math.floor((wallTime(instant, timeZone) % DAY) / MINUTE);
+
+/**
+ * When the zone's clocks show `minute` on `day`; 1440 is the day's end.
+ * A repeated time means its first occurrence, and a skipped one moves forward by the gap.
+ */
+export function instantAt(day: Day, minute: number, timeZone: string): number {
+  const wall = utcMidnight(day) + minute * MINUTE;
+  return wall + zoneNamed(timeZone).parse(wall) * MINUTE;
+}
+
+/** Whether daylight saving jumps over this time, so that no clock ever shows it. */
+export const isSkippedTime = (day: Day, minute: number, timeZone: string): boolean =>
+  wallTime(instantAt(day, minute, timeZone), timeZone) !== utcMidnight(day) + minute * MINUTE;
+
+export const spanOfDays = (from: Day, count: number, timeZone: string): Span => ({
+  start: instantAt(from, 0, timeZone),
+  end: instantAt(addDays(from, count), 0, timeZone),
+});
