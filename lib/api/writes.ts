@@ -1,0 +1,86 @@
+import type { AxiosRequestConfig } from "axios";
+
+import { changedFields } from "@/core/lists";
+import type * as Records from "@/core/records";
+import type { AppointmentChange, AppointmentInput } from "@/core/schemas/appointments";
+import type { BusinessInput, TimeOffInput } from "@/core/schemas/business";
+import type { CategoryInput, PackageInput, ServiceInput } from "@/core/schemas/catalogue";
+import type { ClientInput, VehicleInput } from "@/core/schemas/clients";
+import type { TransactionInput } from "@/core/schemas/transactions";
+import { refresh } from "../cache/sync";
+import { OFFLINE } from "../connection";
+import { ApiError, failedWith } from "./error";
+import { request } from "./request";
+
+interface Resources {
+  categories: { input: CategoryInput; record: Records.Category };
+  services: { input: ServiceInput; record: Records.Service };
+  packages: { input: PackageInput; record: Records.Package };
+  clients: { input: ClientInput; record: Records.Client };
+  vehicles: { input: VehicleInput; record: Records.Vehicle };
+  "time-off": { input: TimeOffInput; record: Records.TimeOff };
+  appointments: { input: AppointmentInput; record: Records.Appointment };
+  transactions: { input: TransactionInput; record: Records.Transaction };
+}
+
+type Resource = keyof Resources;
+type Input<Name extends Resource> = Resources[Name]["input"];
+type Stored<Name extends Resource> = Resources[Name]["record"];
+type Change<Name extends Resource> = Name extends "appointments" ? AppointmentChange : Partial<Input<Name>>;
+
+/** Every save goes through here. By the time that it settles, the cache shows what the server holds. */
+export async function write<Answer>(config: AxiosRequestConfig): Promise<Answer> {
+  try {
+    const answer = await request<Answer>(config);
+    await refresh();
+    return answer;
+  } catch (error) {
+    if (failedWith(error, "unreachable")) {
+      throw new ApiError("unreachable", `${OFFLINE}. Try again when the connection is back.`);
+    }
+    // A refusal often means that another device got there first, and the screen should show how.
+    if (!failedWith(error, "timeout")) await refresh();
+    throw error;
+  }
+}
+
+export const saveBusiness = (data: Partial<BusinessInput>) =>
+  write<Records.Business>({ method: "PUT", url: "/business", data });
+
+export const updateRecord = <Name extends Resource>(resource: Name, id: string, data: Change<Name>) =>
+  write<Stored<Name>>({ method: "PUT", url: `/${resource}/${id}`, data });
+
+/** `id` is chosen once for a draft, so that sending it again can never make a second record. */
+export async function createRecord<Name extends Resource>(resource: Name, id: string, input: Input<Name>) {
+  try {
+    return await write<Stored<Name>>({ method: "POST", url: `/${resource}`, data: { id, ...input } });
+  } catch (error) {
+    if (!failedWith(error, "stale")) throw error;
+    // An earlier try got through though its answer was lost, and the draft has changed since.
+    const { version } = error.details.current as { version?: number };
+    if (version !== undefined && version > FIRST_VERSION) throw error;
+    return write<Stored<Name>>({ method: "PUT", url: `/${resource}/${id}`, data: { ...input, version } });
+  }
+}
+
+const FIRST_VERSION = 1;
+
+/**
+ * Saves a form. Of a record that was `opened`, only the fields that differ are sent,
+ * so that another device's change to any other field survives.
+ */
+export function saveRecord<Name extends Exclude<Resource, "appointments">>(
+  resource: Name,
+  target: { id: string; opened: Stored<Name> | undefined },
+  input: Input<Name>,
+): Promise<Stored<Name>> {
+  if (!target.opened) return createRecord(resource, target.id, input);
+  return write({ method: "PUT", url: `/${resource}/${target.id}`, data: changedFields(target.opened, input) });
+}
+
+export async function deleteRecord(resource: Resource, id: string): Promise<void> {
+  await write({ method: "DELETE", url: `/${resource}/${id}` }).catch((error: unknown) => {
+    // Gone already is what was wanted.
+    if (!failedWith(error, "not_found")) throw error;
+  });
+}
