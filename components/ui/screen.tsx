@@ -1,0 +1,75 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { memo, type ReactNode, type Ref } from "react";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useWidth } from "@/hooks/use-width";
+import { OfflineBanner } from "./offline-banner";
+import { usePalette } from "./palette";
+
+const Backdrop = memo(function Backdrop() {
+  const { page, tint } = usePalette();
+  return (
+    <View className="pointer-events-none absolute inset-0 overflow-hidden">
+      <LinearGradient colors={[page, tint, page]} start={[0, 0]} end={[1, 1]} style={StyleSheet.absoluteFill} />
+      <View className="absolute -left-16 -top-28 h-80 w-80 rounded-full bg-brand/[0.07]" />
+      <View className="absolute -bottom-16 -right-20 h-72 w-72 rounded-full bg-lime/[0.09]" />
+    </View>
+  );
+});
+
+interface ScreenProps {
+  /** A tab has the tab bar beneath it and takes the content's width; a stack screen is as narrow as a form. */
+  kind: "tab" | "stack";
+  children: ReactNode;
+}
+
+/** The backdrop, the safe area, the offline banner and the widest that content may be. Children add the gutter. */
+export function Screen({ kind, children }: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const { gutter, formWidth, contentWidth } = useWidth();
+  const width = kind === "tab" ? contentWidth : formWidth;
+  return (
+    <View
+      role="main"
+      className="flex-1 bg-page"
+      style={{
+        paddingTop: insets.top,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+        paddingBottom: kind === "tab" ? 0 : insets.bottom,
+      }}
+    >
+      <Backdrop />
+      <OfflineBanner />
+      <KeyboardAvoidingView behavior="padding" className="flex-1 items-center">
+        <View className="w-full flex-1" style={{ maxWidth: width && width + 2 * gutter }}>
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** The style of a list's or scroll view's content: inside the gutters, and at least as high as the screen. */
+export function useContentStyle(): ViewStyle {
+  return { flexGrow: 1, paddingHorizontal: useWidth().gutter, paddingTop: 4, paddingBottom: 24 };
+}
+
+/** A screen's scrolling column of cards. */
+export function ScrollBody({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
+  return (
+    <ScrollView ref={ref} keyboardShouldPersistTaps="handled" contentContainerStyle={useContentStyle()}>
+      <View className="grow gap-3">{children}</View>
+    </ScrollView>
+  );
+}
+
+/** What stays put above or below a screen's scrolling part. */
+export function Bar({ className, children }: { className?: string; children: ReactNode }) {
+  return (
+    <View className={className} style={{ paddingHorizontal: useWidth().gutter }}>
+      {children}
+    </View>
+  );
+}

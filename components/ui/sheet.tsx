@@ -1,0 +1,106 @@
+import { use, useEffect, useState, type ReactNode } from "react";
+import { Animated, Easing, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useWidth } from "@/hooks/use-width";
+import { Button, IconButton } from "./button";
+import { confirmDiscard, DialogHost, useIsAsking } from "./dialog";
+import { SheetsHidden, useLayer } from "./layers";
+import { Text } from "./text";
+import { ToastHost } from "./toasts";
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Stays in view beneath the content, above the keyboard. */
+  footer?: ReactNode;
+  /** The content scrolls by itself, and the sheet keeps its full height. */
+  holdsList?: boolean;
+  children: ReactNode;
+}
+
+function useSlideIn() {
+  const [offset] = useState(() => new Animated.Value(80));
+  useEffect(() => {
+    const easing = Easing.out(Easing.cubic);
+    Animated.timing(offset, { toValue: 0, duration: 160, easing, useNativeDriver: Platform.OS !== "web" }).start();
+  }, [offset]);
+  return offset;
+}
+
+/** Open while it is mounted. A sheet over a sheet must be its child, or iOS will not show it. */
+export function Sheet({ title, onClose, footer, holdsList, children }: SheetProps) {
+  const isTopmost = useLayer();
+  const isAsking = useIsAsking();
+  const insets = useSafeAreaInsets();
+  const { formWidth } = useWidth();
+  const translateY = useSlideIn();
+  const grow = holdsList ? 1 : 0;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+      visible={!use(SheetsHidden)}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View aria-hidden={!isTopmost || isAsking} className="flex-1 bg-scrim/45" style={{ paddingTop: insets.top + 12 }}>
+        <KeyboardAvoidingView behavior="padding" className="flex-1 items-center justify-end">
+          <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
+          <Animated.View
+            style={{ width: "100%", maxWidth: formWidth, flexGrow: grow, flexShrink: 1, transform: [{ translateY }] }}
+          >
+            <View className="shrink grow rounded-t-3xl bg-raised" style={{ paddingBottom: insets.bottom }}>
+              <View className="flex-row items-center justify-between pb-1 pl-gutter pr-2 pt-3">
+                <Text variant="heading" role="heading" numberOfLines={2} className="shrink">
+                  {title}
+                </Text>
+                <IconButton icon="close" label="Close" onPress={onClose} />
+              </View>
+              {holdsList ? (
+                <View className="flex-1 gap-3 px-gutter pt-1">{children}</View>
+              ) : (
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3.5 px-gutter pb-4 pt-1">
+                  {children}
+                </ScrollView>
+              )}
+              {footer && <View className="gap-2 border-t border-line px-gutter py-3">{footer}</View>}
+            </View>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </View>
+      <ToastHost position="top" />
+      {isTopmost && <DialogHost />}
+    </Modal>
+  );
+}
+
+interface FormSheetProps extends Omit<SheetProps, "footer"> {
+  form: { isDirty: boolean; isSaving: boolean };
+  onSave: () => void;
+  saveLabel?: string;
+  /** Stands beside Save. */
+  secondAction?: ReactNode;
+}
+
+/** A sheet with Save under the thumb, which asks before it drops what was typed. */
+export function FormSheet({ form, onSave, saveLabel = "Save", secondAction, onClose, ...sheet }: FormSheetProps) {
+  async function close() {
+    if (!form.isDirty || (await confirmDiscard())) onClose();
+  }
+  return (
+    <Sheet
+      {...sheet}
+      onClose={close}
+      footer={
+        <View className="flex-row flex-wrap gap-2">
+          {secondAction}
+          <Button label={saveLabel} busy={form.isSaving} className="min-w-28 grow" onPress={onSave} />
+        </View>
+      }
+    />
+  );
+}

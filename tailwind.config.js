@@ -1,0 +1,40 @@
+const defaultTheme = require("tailwindcss/defaultTheme");
+const plugin = require("tailwindcss/plugin");
+
+const { colours, fonts, typeScale } = require("./theme.config");
+
+const mapValues = (object, change) =>
+  Object.fromEntries(Object.entries(object).map(([name, value]) => [name, change(value, name)]));
+
+const channels = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16)).join(" ");
+
+const variablesOf = (scheme) =>
+  Object.fromEntries(Object.entries(colours).map(([name, shades]) => [`--${name}`, channels(shades[scheme])]));
+
+/** @type {import("tailwindcss").Config} */
+module.exports = {
+  content: ["./{app,components}/**/*.{ts,tsx}"],
+  presets: [require("nativewind/preset")],
+  theme: {
+    colors: {
+      transparent: "transparent",
+      ...mapValues(colours, (_, name) => `rgb(var(--${name}) / <alpha-value>)`),
+    },
+    // Text is in rem and spacing in px, so a browser's large text acts like a phone's: only the text grows.
+    fontSize: mapValues(typeScale, ([size, lineHeight]) => [`${size / 16}rem`, `${lineHeight / 16}rem`]),
+    spacing: {
+      ...mapValues(defaultTheme.spacing, (size) => (size.endsWith("rem") ? `${parseFloat(size) * 16}px` : size)),
+      gutter: "18px",
+    },
+    extend: { fontFamily: mapValues(fonts, (family) => [family, "system-ui", "sans-serif"]) },
+  },
+  plugins: [
+    // On the root, so that modals, which stand outside the app's tree, have them too.
+    plugin(({ addBase }) =>
+      addBase({
+        ":root": variablesOf("light"),
+        "@media (prefers-color-scheme: dark)": { ":root": variablesOf("dark") },
+      }),
+    ),
+  ],
+};
