@@ -1,0 +1,11 @@
+/** Every screen but the calendar. In a browser they form one script, which loads after the first screen is drawn. */
+
+export { AppointmentScreen, NewAppointmentScreen } from "./screens/appointment";
+export { FirstLoadScreen } from "./screens/first-load";
+export { SettingsScreen } from "./screens/settings";
+export { SetupScreen } from "./screens/setup";
+export { WelcomeScreen } from "./screens/welcome";
+export { AppointmentsTab } from "./tabs/appointments";
+export { ClientsTab } from "./tabs/clients";
+export { ServicesTab } from "./tabs/services";
+export { WalletTab } from "./tabs/wallet";

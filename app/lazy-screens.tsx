@@ -1,0 +1,25 @@
+import { use, type ComponentType } from "react";
+
+import type * as LaterScreens from "./later-screens";
+
+type Screens = typeof LaterScreens;
+
+let loaded: Screens | undefined;
+let loading: Promise<Screens> | undefined;
+
+const load = () => (loading ??= import("./later-screens").then((screens) => (loaded = screens)));
+
+/** Fetches the other screens while the user reads the first, so that they open at once, and offline too. */
+export function preloadScreens(): () => void {
+  const timer = setTimeout(() => load().catch(() => (loading = undefined)), 200);
+  return () => clearTimeout(timer);
+}
+
+/** Like `React.lazy`, which however suspends on first use even when the script is already here. */
+export function deferred<Name extends keyof Screens>(name: Name): Screens[Name] {
+  function Deferred(props: object) {
+    const Screen = (loaded ?? use(load()))[name] as ComponentType;
+    return <Screen {...props} />;
+  }
+  return Deferred as Screens[Name];
+}

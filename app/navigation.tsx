@@ -1,0 +1,35 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { Suspense } from "react";
+
+import { Loading } from "@/components/ui/empty-state";
+import { usePalette } from "@/components/ui/palette";
+import type { StackParams } from "@/lib/routes";
+import { deferred } from "./lazy-screens";
+import { LINKING } from "./linking";
+import { TabNavigator } from "./tab-navigator";
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+const SettingsScreen = deferred("SettingsScreen");
+const NewAppointmentScreen = deferred("NewAppointmentScreen");
+const AppointmentScreen = deferred("AppointmentScreen");
+
+export function Navigation() {
+  const { scheme, brand, page, card, ink, line } = usePalette();
+  const colors = { ...DefaultTheme.colors, primary: brand, background: page, card, text: ink, border: line };
+
+  return (
+    <NavigationContainer linking={LINKING} theme={{ ...DefaultTheme, dark: scheme === "dark", colors }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <Suspense fallback={<Loading />}>{children}</Suspense>}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="NewAppointment" component={NewAppointmentScreen} options={{ title: "New appointment" }} />
+        <Stack.Screen name="Appointment" component={AppointmentScreen} getId={({ params }) => params.id} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,75 @@
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import { Suspense, useEffect } from "react";
+import { View } from "react-native";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+
+import { DialogHost, useIsAsking } from "@/components/ui/dialog";
+import { Loading } from "@/components/ui/empty-state";
+import { SheetsHidden, useIsCovered } from "@/components/ui/layers";
+import { PaletteProvider } from "@/components/ui/palette";
+import { ToastHost } from "@/components/ui/toasts";
+import { useRefreshing } from "@/hooks/use-refreshing";
+import { useCache } from "@/lib/cache/store";
+import { cn } from "@/lib/cn";
+import { restoreSession } from "@/lib/session/actions";
+import { ownerOf, useSession } from "@/lib/session/store";
+import { FONTS } from "./fonts";
+import { deferred, preloadScreens } from "./lazy-screens";
+import { Navigation } from "./navigation";
+
+const WelcomeScreen = deferred("WelcomeScreen");
+const SetupScreen = deferred("SetupScreen");
+const FirstLoadScreen = deferred("FirstLoadScreen");
+
+export function Root() {
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const isRestored = useSession((session) => session.isRestored);
+  useEffect(() => void restoreSession(), []);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <PaletteProvider>
+        <StatusBar style="auto" />
+        <View className="flex-1 bg-page">{isRestored && (areFontsLoaded || fontError) && <Layers />}</View>
+      </PaletteProvider>
+    </SafeAreaProvider>
+  );
+}
+
+function Layers() {
+  const { account, token } = useSession();
+  const isCovered = useIsCovered();
+  const isAsking = useIsAsking();
+  useRefreshing();
+  useEffect(preloadScreens, []);
+
+  return (
+    <>
+      {/* After a refused token the screens stay mounted, out of sight, so that an open draft is still there. */}
+      {account && (
+        <View key={ownerOf(account)} aria-hidden={isCovered || isAsking} className={cn("flex-1", !token && "hidden")}>
+          <SheetsHidden value={!token}>
+            <Suspense fallback={<Loading />}>
+              <SignedIn />
+            </Suspense>
+          </SheetsHidden>
+        </View>
+      )}
+      {!token && (
+        <Suspense fallback={<Loading />}>
+          <WelcomeScreen />
+        </Suspense>
+      )}
+      <ToastHost />
+      {!isCovered && <DialogHost />}
+    </>
+  );
+}
+
+function SignedIn() {
+  const hasBusiness = useCache(({ business }) => business !== null);
+  const needsSetup = useCache((cache) => cache.needsSetup);
+  if (hasBusiness) return <Navigation />;
+  return needsSetup ? <SetupScreen /> : <FirstLoadScreen />;
+}

@@ -1,0 +1,75 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { Suspense } from "react";
+import { View } from "react-native";
+
+import { Loading } from "@/components/ui/empty-state";
+import { Icon, type IconName } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import type { TabParams } from "@/lib/routes";
+import { deferred } from "./lazy-screens";
+import { CalendarTab } from "./tabs/calendar";
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+const AppointmentsTab = deferred("AppointmentsTab");
+const ClientsTab = deferred("ClientsTab");
+const ServicesTab = deferred("ServicesTab");
+const WalletTab = deferred("WalletTab");
+
+const ICONS: Record<keyof TabParams, IconName> = {
+  Calendar: "calendar-today",
+  Appointments: "event-note",
+  Clients: "people",
+  Services: "build",
+  Wallet: "account-balance-wallet",
+};
+
+/** The stock bar gives each tab the same width, which clips "Appointments" on a small phone. */
+function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  return (
+    <View
+      role="navigation"
+      className="items-center border-t border-line bg-page"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      <View role="tablist" className="w-full max-w-[720px] flex-row">
+        {state.routes.map(({ key, name, params }, index) => {
+          const isOpen = index === state.index;
+          const tone = isOpen ? "brand" : "muted";
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              aria-selected={isOpen}
+              className="min-h-[60px] min-w-11 shrink grow items-center justify-center gap-1"
+              onPress={() => navigation.navigate(name, params)}
+            >
+              <Icon name={ICONS[name as keyof TabParams]} size={22} tone={tone} />
+              {/* The labels keep their size, as the system's own tab bars do: five of them have no room to grow. */}
+              <Text variant="tiny" tone={tone} allowFontScaling={false} className="text-[11px] leading-[14px]">
+                {name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+export function TabNavigator() {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <Suspense fallback={<Loading />}>{children}</Suspense>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="Calendar" component={CalendarTab} />
+      <Tabs.Screen name="Appointments" component={AppointmentsTab} />
+      <Tabs.Screen name="Clients" component={ClientsTab} />
+      <Tabs.Screen name="Services" component={ServicesTab} />
+      <Tabs.Screen name="Wallet" component={WalletTab} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,109 @@
+import { useState } from "react";
+import { z } from "zod";
+
+import { Overline } from "@/components/ui/card";
+import { FormSheet } from "@/components/ui/sheet";
+import { TextField } from "@/components/ui/text-field";
+import type { Client } from "@/core/records";
+import { clientSchema } from "@/core/schemas/clients";
+import { useForm, useTarget, type Form } from "@/hooks/use-form";
+import { createRecord, saveRecord } from "@/lib/api/writes";
+import { newId } from "@/lib/ids";
+import { DuplicateNotice } from "./duplicate-notice";
+import { VehicleFields, vehicleFormSchema, vehicleValuesOf, type VehicleValues } from "./vehicle-fields";
+
+const clientValuesOf = (client?: Client) => ({
+  name: client?.name ?? "",
+  phone: client?.phone ?? "",
+  email: client?.email ?? "",
+  note: client?.note ?? "",
+});
+
+type ClientValues = ReturnType<typeof clientValuesOf>;
+
+interface ContactFieldsProps {
+  form: Pick<Form<ClientValues, unknown>, "field" | "focus">;
+  autoFocus?: boolean;
+}
+
+function ContactFields({ form: { field, focus }, autoFocus }: ContactFieldsProps) {
+  return (
+    <>
+      <TextField
+        label="Name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoFocus={autoFocus}
+        enterKeyHint="next"
+        onSubmitEditing={() => focus("phone")}
+        {...field("name")}
+      />
+      <TextField label="Phone" inputMode="tel" {...field("phone")} />
+      <TextField label="Email" inputMode="email" autoCapitalize="none" autoCorrect={false} {...field("email")} />
+    </>
+  );
+}
+
+export function EditClientSheet({ client, onClose }: { client: Client; onClose: () => void }) {
+  const target = useTarget(client);
+  const form = useForm(clientSchema, clientValuesOf(client));
+  const save = () => form.submit((input) => saveRecord("clients", target, input).then(onClose));
+  return (
+    <FormSheet title="Edit client" form={form} onSave={save} onClose={onClose}>
+      <ContactFields form={form} />
+      <TextField label="Note" multiline {...form.field("note")} />
+    </FormSheet>
+  );
+}
+
+/** The vehicle is optional, but once any of it is typed it must be whole. */
+const newClientSchema = z.custom<ClientValues & VehicleValues>().transform((values, context) => {
+  const hasVehicle = [values.make, values.model, values.plate, values.year].some((text) => text.trim() !== "");
+  const client = clientSchema.safeParse(values);
+  const vehicle = hasVehicle ? vehicleFormSchema.safeParse(values) : undefined;
+  for (const { path, message } of [client, vehicle].flatMap((result) => result?.error?.issues ?? [])) {
+    context.addIssue({ code: "custom", path, message });
+  }
+  return client.success ? { client: client.data, vehicle: vehicle?.data } : z.NEVER;
+});
+
+/** Puts a search that found nobody into the field that it looks like. */
+function valuesFromSearch(typed: string): Partial<ClientValues & VehicleValues> {
+  const search = typed.trim();
+  if (search.includes("@")) return { email: search };
+  if (/^[\d\s+()/.-]{5,}$/.test(search)) return { phone: search };
+  return /\d/.test(search) ? { plate: search.toUpperCase() } : { name: search };
+}
+
+interface NewClientSheetProps {
+  search?: string;
+  /** With the new client, or with the one who turned out to be there already. */
+  onDone: (client: Client) => void;
+  onClose: () => void;
+}
+
+export function NewClientSheet({ search = "", onDone, onClose }: NewClientSheetProps) {
+  const [ids] = useState(() => ({ client: newId(), vehicle: newId() }));
+  const form = useForm(newClientSchema, { ...clientValuesOf(), ...vehicleValuesOf(), ...valuesFromSearch(search) });
+
+  function finish(client: Client) {
+    onClose();
+    onDone(client);
+  }
+
+  const save = () =>
+    form.submit(async ({ client, vehicle }) => {
+      const saved = await createRecord("clients", ids.client, client);
+      if (vehicle) await createRecord("vehicles", ids.vehicle, { ...vehicle, clientId: saved.id });
+      finish(saved);
+    });
+
+  return (
+    <FormSheet title="New client" form={form} onSave={save} onClose={onClose}>
+      <ContactFields form={form} autoFocus />
+      <DuplicateNotice typed={form.values} ownId={ids.client} onUse={finish} />
+      <Overline className="mt-1">Vehicle, if known</Overline>
+      <VehicleFields form={form} />
+    </FormSheet>
+  );
+}
