@@ -1,0 +1,5 @@
+import { build } from "./builds.mjs";
+import { installIfNeeded } from "./project.mjs";
+
+installIfNeeded();
+await build({ force: true });
