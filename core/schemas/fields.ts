@@ -59,10 +59,11 @@ export const duration = wholeNumber(LIMITS.minDurationMin, LIMITS.maxDurationMin
 
 const INSTANT_RULE = "Use an ISO 8601 time with an offset, such as 2030-07-01T09:00:00Z.";
 
-export const instant = z
+export const instantOfAnyYear = z
   .union([z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })], INSTANT_RULE)
-  .transform((value) => new Date(value).toISOString())
-  .refine(isAllowedYear, YEAR_RULE);
+  .transform((value) => new Date(value).toISOString());
+
+export const instant = instantOfAnyYear.refine(isAllowedYear, YEAR_RULE);
 
 export const wholeMinuteInstant = instant.refine((value) => Date.parse(value) % MINUTE === 0, "Use a whole minute.");
 

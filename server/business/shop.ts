@@ -1,0 +1,21 @@
+import type { Response } from "express";
+
+import { sessionOf } from "../accounts/sessions";
+import { isoOf, type Context, type Shop } from "../context";
+import { reading, writing } from "../database/open";
+import { Refusal } from "../refusal";
+import { findBusinessOf } from "./queries";
+
+/** The business is read inside the transaction, since another request may just have changed its bays. */
+const inShop =
+  (transaction: typeof writing) =>
+  <Result>({ db, clock }: Context, response: Response, work: (shop: Shop) => Result): Result =>
+    transaction(db, () => {
+      const business = findBusinessOf(db, sessionOf(response).accountId);
+      if (!business) throw new Refusal("setup_required", "Set up the business first.");
+      return work({ db, business, now: isoOf(clock()) });
+    });
+
+/** Runs `work` on the signed-in account's business, as one transaction. */
+export const readShop = inShop(reading);
+export const writeShop = inShop(writing);

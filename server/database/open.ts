@@ -1,0 +1,40 @@
+import Sqlite from "better-sqlite3";
+import { drizzle } from "drizzle-orm/better-sqlite3";
+import { closeSync, mkdirSync, openSync } from "node:fs";
+import { join } from "node:path";
+
+import { migrate } from "./migrate";
+import { installTriggers } from "./triggers";
+
+export type Database = ReturnType<typeof openDatabase>;
+
+export const databaseFile = (dataDir: string): string => join(dataDir, "scheduler.sqlite");
+
+/** Opens a database that exists, or `:memory:`, and brings it to this release's format. */
+export function openDatabase(file: string) {
+  const sqlite = new Sqlite(file, { fileMustExist: true, timeout: 10_000 });
+  try {
+    sqlite.pragma("synchronous = FULL");
+    migrate(sqlite);
+    sqlite.pragma("journal_mode = WAL");
+    sqlite.pragma("foreign_keys = ON");
+    installTriggers(sqlite);
+  } catch (error) {
+    sqlite.close();
+    throw error;
+  }
+  return drizzle(sqlite, { casing: "snake_case" });
+}
+
+export function openOrCreateDatabase(dataDir: string): Database {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  // SQLite would make the file readable by all. Its journals take the mode that the file has.
+  closeSync(openSync(databaseFile(dataDir), "a", 0o600));
+  return openDatabase(databaseFile(dataDir));
+}
+
+/** Checks and writes as one step: the write lock is taken first, so no other process gets in between. */
+export const writing = <Result>(db: Database, work: () => Result): Result => db.$client.transaction(work).immediate();
+
+/** Several reads that see one state of the database. */
+export const reading = <Result>(db: Database, work: () => Result): Result => db.$client.transaction(work).deferred();
