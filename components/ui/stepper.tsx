@@ -9,16 +9,17 @@ interface StepperProps {
   value: number;
   onLess: () => void;
   onMore: () => void;
+  canAdd?: boolean;
 }
 
-export function Stepper({ label, value, onLess, onMore }: StepperProps) {
+export function Stepper({ label, value, onLess, onMore, canAdd = true }: StepperProps) {
   return (
     <View className="flex-row items-center">
       <IconButton icon="remove" kind="round" label={`Fewer: ${label}`} onPress={onLess} />
       <Text variant="row" figures aria-live="polite" className="min-w-5 text-center">
         {value}
       </Text>
-      <IconButton icon="add" kind="round" label={`More: ${label}`} onPress={onMore} />
+      <IconButton icon="add" kind="round" label={`More: ${label}`} disabled={!canAdd} onPress={onMore} />
     </View>
   );
 }

@@ -1,0 +1,72 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { Badge } from "@/components/ui/badge";
+import { Button, IconButton } from "@/components/ui/button";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import type { Category } from "@/core/records";
+import { useAction } from "@/hooks/use-action";
+import { updateRecord } from "@/lib/api/writes";
+import { useCache } from "@/lib/cache/store";
+import { CategorySheet } from "./category-sheet";
+import { selectSections } from "./sections";
+
+export function CategoriesSheet({ onClose }: { onClose: () => void }) {
+  const sections = useCache(selectSections);
+  const [editing, setEditing] = useState<{ category?: Category }>();
+  const { run } = useAction();
+
+  async function move(from: number, to: number) {
+    const order = sections.map(({ category }) => category);
+    order.splice(to, 0, ...order.splice(from, 1));
+    const moved = order.flatMap(({ id, sortOrder }, place) => (sortOrder === place ? [] : { id, place }));
+    await Promise.all(moved.map(({ id, place }) => updateRecord("categories", id, { sortOrder: place })));
+  }
+
+  return (
+    <Sheet
+      title="Categories"
+      onClose={onClose}
+      footer={<Button label="New category" icon="add" onPress={() => setEditing({})} />}
+    >
+      <Text tone="muted">
+        {sections.length > 0
+          ? "Tap one to rename or delete it. Services are listed in this order."
+          : "Categories group your services, such as Brakes or Tyres."}
+      </Text>
+      <View>
+        {sections.map(({ category, services }, place) => (
+          <View key={category.id} className="flex-row items-center border-t border-line py-1">
+            <Touchable
+              aria-label={`Edit ${category.name}`}
+              className="flex-1 flex-row items-center gap-2"
+              onPress={() => setEditing({ category })}
+            >
+              <Text variant="row" className="shrink">
+                {category.name}
+              </Text>
+              <Badge label={services.length} />
+            </Touchable>
+            <IconButton
+              icon="arrow-upward"
+              kind="round"
+              label={`Move ${category.name} up`}
+              disabled={place === 0}
+              onPress={() => run(() => move(place, place - 1))}
+            />
+            <IconButton
+              icon="arrow-downward"
+              kind="round"
+              label={`Move ${category.name} down`}
+              disabled={place === sections.length - 1}
+              onPress={() => run(() => move(place, place + 1))}
+            />
+          </View>
+        ))}
+      </View>
+      {editing && <CategorySheet category={editing.category} onClose={() => setEditing(undefined)} />}
+    </Sheet>
+  );
+}
