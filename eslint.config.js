@@ -50,4 +50,6 @@ module.exports = defineConfig([
   },
   { files: ["*.js", "**/*.mjs"], languageOptions: { globals: globals.node } },
   { files: TESTS, languageOptions: { globals: globals.jest } },
+  // The factory of a jest mock runs before any import.
+  { files: ["testing/stand-ins/install.ts"], rules: { "@typescript-eslint/no-require-imports": "off" } },
 ]);

@@ -4,3 +4,4 @@ installIfNeeded();
 run("npm run lint");
 run("npm run types");
 run("npx vitest run --project unit");
+run("npx jest");
