@@ -1,7 +1,8 @@
 /** Every screen but the calendar. In a browser they form one script, which loads after the first screen is drawn. */
 
-export { AppointmentScreen, NewAppointmentScreen } from "./screens/appointment";
+export { AppointmentScreen } from "./screens/appointment";
 export { FirstLoadScreen } from "./screens/first-load";
+export { NewAppointmentScreen } from "./screens/new-appointment";
 export { SettingsScreen } from "./screens/settings";
 export { SetupScreen } from "./screens/setup";
 export { WelcomeScreen } from "./screens/welcome";

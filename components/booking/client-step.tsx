@@ -1,0 +1,153 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { ClientCard, InitialsTile } from "@/components/clients/client-card";
+import { NewClientSheet } from "@/components/clients/client-sheets";
+import { VehicleSheet } from "@/components/clients/vehicle-sheet";
+import { Button } from "@/components/ui/button";
+import { Card, Overline } from "@/components/ui/card";
+import { Chips } from "@/components/ui/chips";
+import { EmptyState } from "@/components/ui/empty-state";
+import { List } from "@/components/ui/list";
+import { ScrollBody, useContentStyle } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { vehicleWithPlate } from "@/core/names";
+import type { Client } from "@/core/records";
+import { matcherFor } from "@/core/search";
+import { searchClients, vehicleKey, vehiclesOf } from "@/lib/cache/derived";
+import { useCache } from "@/lib/cache/store";
+import { selectClientsByRecency } from "./habits";
+import { SearchBar } from "./search-bar";
+import type { Booking } from "./use-booking";
+import { useParties } from "./use-parties";
+
+const RECENT_SHOWN = 5;
+/** Nobody scrolls further than this with a customer waiting; the search finds the rest. */
+const OTHERS_SHOWN = 200;
+
+export function ClientStep({ booking }: { booking: Booking }) {
+  const { client } = useParties(booking.draft);
+  const [isChanging, setChanging] = useState(false);
+
+  function pick({ id: clientId }: Client, search: string, isNew = false) {
+    const own = vehiclesOf(useCache.getState().vehicles, clientId);
+    const found = own.filter((vehicle) => matcherFor(search)(vehicleKey(vehicle)));
+    const [only] = [own, found].find(({ length }) => length === 1) ?? [];
+    setChanging(false);
+    if (only || (isNew && own.length === 0)) booking.advance({ clientId, vehicleId: only?.id ?? null });
+    else booking.edit({ clientId, vehicleId: null });
+  }
+
+  if (!client || isChanging) return <ClientSearch onPick={pick} />;
+  return <VehicleChoice booking={booking} client={client} onChangeClient={() => setChanging(true)} />;
+}
+
+function ClientSearch({ onPick }: { onPick: (client: Client, search: string, isNew?: boolean) => void }) {
+  const [search, setSearch] = useState("");
+  const [isAdding, setAdding] = useState(false);
+  const clients = useCache((cache) => cache.clients);
+  const vehicles = useCache((cache) => cache.vehicles);
+  const recentIds = useCache(selectClientsByRecency).slice(0, RECENT_SHOWN);
+
+  const found = searchClients({ clients, vehicles }, search);
+  const recent = recentIds.flatMap((id) => clients.get(id) ?? []).filter((client) => found.includes(client));
+  const others = found.slice(0, OTHERS_SHOWN + recent.length).filter((client) => !recent.includes(client));
+  const unlisted = found.length - recent.length - others.length;
+  const card = (client: Client) => (
+    <ClientCard key={client.id} client={client} onPress={() => onPick(client, search)} />
+  );
+
+  return (
+    <>
+      <SearchBar
+        label="Search clients"
+        placeholder="Name, phone or plate"
+        addLabel="New client"
+        value={search}
+        onChange={setSearch}
+        onAdd={() => setAdding(true)}
+      />
+      <List
+        contentStyle={useContentStyle()}
+        rows={[
+          ...(recent.length > 0 ? [<Overline key="recent">Recent</Overline>, ...recent.map(card)] : []),
+          ...(recent.length > 0 && others.length > 0
+            ? [
+                <Overline key="others" className="pt-2">
+                  Others
+                </Overline>,
+              ]
+            : []),
+          ...others.map(card),
+          ...(unlisted > 0
+            ? [
+                <Text key="more" tone="muted">
+                  Search to find the other {unlisted}.
+                </Text>,
+              ]
+            : []),
+        ]}
+        empty={
+          <EmptyState
+            icon="person-add"
+            title={clients.size > 0 ? "No client matches" : "No clients yet"}
+            hint="Add one here, or quote the job first and come back for the name."
+            action={{ label: "Add a client", icon: "add", onPress: () => setAdding(true) }}
+          />
+        }
+      />
+      {isAdding && (
+        <NewClientSheet
+          search={search}
+          onDone={(client) => onPick(client, "", true)}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface VehicleChoiceProps {
+  booking: Booking;
+  client: Client;
+  onChangeClient: () => void;
+}
+
+function VehicleChoice({ booking, client, onChangeClient }: VehicleChoiceProps) {
+  const [isAdding, setAdding] = useState(false);
+  const { vehicle: chosen } = useParties(booking.draft);
+  const active = useCache((cache) => vehiclesOf(cache.vehicles, client.id));
+  const offered = chosen && !chosen.active ? [chosen, ...active] : active;
+
+  return (
+    <ScrollBody>
+      <Card className="flex-row items-center gap-3 p-3">
+        <InitialsTile name={client.name} />
+        <Text variant="row" className="flex-1">
+          {client.name}
+        </Text>
+        <Button label="Change" aria-label="Change the client" kind="neutral" compact onPress={onChangeClient} />
+      </Card>
+      <Overline className="pt-1">Vehicle</Overline>
+      <View className="gap-2">
+        <Chips
+          label="Vehicle"
+          options={[
+            ...offered.map((vehicle) => ({ value: vehicle.id, label: vehicleWithPlate(vehicle) })),
+            { value: "", label: "No vehicle" },
+          ]}
+          value={booking.draft.vehicleId ?? undefined}
+          onChange={(vehicleId) => booking.advance({ vehicleId: vehicleId || null })}
+        />
+        <Button label="Add a vehicle" kind="outline" icon="add" onPress={() => setAdding(true)} />
+      </View>
+      {isAdding && (
+        <VehicleSheet
+          clientId={client.id}
+          onSaved={({ id }) => booking.advance({ vehicleId: id })}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </ScrollBody>
+  );
+}

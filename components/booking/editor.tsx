@@ -1,0 +1,39 @@
+import { View } from "react-native";
+
+import { StackHeader } from "@/components/ui/headers";
+import { Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import type { Day } from "@/core/dates";
+import { ClientStep } from "./client-step";
+import { STEPS } from "./draft";
+import { EditorFooter, TimeWarnings } from "./editor-footer";
+import { ServicesStep } from "./services-step";
+import { StepBar } from "./step-bar";
+import { SummaryStep } from "./summary-step";
+import { TimeStep } from "./time-step";
+import { useBooking, type BookingOptions } from "./use-booking";
+
+export function Editor({ firstDay, ...options }: BookingOptions & { firstDay?: Day }) {
+  const booking = useBooking(options);
+  const { step, draft, edit, canMove } = booking;
+  return (
+    <Screen kind="stack">
+      <StackHeader title={options.stored ? "Appointment" : "New appointment"} isForm>
+        {canMove && (
+          <Text variant="detail" tone="muted">
+            Step {STEPS.indexOf(step) + 1}/{STEPS.length}
+          </Text>
+        )}
+      </StackHeader>
+      {canMove && <StepBar booking={booking} />}
+      <View className="flex-1">
+        {step === "client" && <ClientStep booking={booking} />}
+        {step === "services" && <ServicesStep items={draft.items} edit={edit} />}
+        {step === "time" && <TimeStep booking={booking} firstDay={firstDay} />}
+        {step === "summary" && <SummaryStep booking={booking} />}
+      </View>
+      {(step === "time" || step === "summary") && <TimeWarnings booking={booking} />}
+      <EditorFooter booking={booking} />
+    </Screen>
+  );
+}
