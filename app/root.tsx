@@ -2,6 +2,7 @@ import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import { Suspense, useEffect } from "react";
 import { View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
 import { DialogHost, useIsAsking } from "@/components/ui/dialog";
@@ -31,7 +32,9 @@ export function Root() {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <PaletteProvider>
         <StatusBar style="auto" />
-        <View className="flex-1 bg-page">{isRestored && (areFontsLoaded || fontError) && <Layers />}</View>
+        <GestureHandlerRootView>
+          <View className="flex-1 bg-page">{isRestored && (areFontsLoaded || fontError) && <Layers />}</View>
+        </GestureHandlerRootView>
       </PaletteProvider>
     </SafeAreaProvider>
   );
