@@ -41,3 +41,10 @@ export const spanOfDays = (from: Day, count: number, timeZone: string): Span => 
   start: instantAt(from, 0, timeZone),
   end: instantAt(addDays(from, count), 0, timeZone),
 });
+
+/** The first moment in `span` at which the zone's clocks are set, and by how many minutes forward. */
+export function clockChangeIn(span: Span, timeZone: string): { at: number; minutes: number } | null {
+  const zone = zoneNamed(timeZone);
+  const at = zone.untils.find((until) => until >= span.start) ?? Infinity;
+  return at < span.end ? { at, minutes: zone.utcOffset(at - 1) - zone.utcOffset(at) } : null;
+}
