@@ -11,7 +11,7 @@ import { useConnection } from "@/lib/connection";
  * Runs `load` whenever `key` changes, and not at all while it is null. What `load` fetches goes into the cache,
  * so only its failure is returned. After a failure it tries again with each refresh that gets through.
  */
-function useLoad(key: string | null, load: () => Promise<void>): unknown {
+export function useLoad(key: string | null, load: () => Promise<void>): unknown {
   const [failure, setFailure] = useState<{ key: string; error: unknown; refreshedAt: number | null }>();
   const isRetryDue = useConnection(({ refreshedAt }) => failure?.key === key && failure.refreshedAt !== refreshedAt);
   const hasFailed = failure?.key === key && !isRetryDue;

@@ -1,6 +1,6 @@
 import moment from "moment";
 
-import { addDays, clockOfMinute, utcMidnight, type Day } from "@/core/dates";
+import { addDays, clockOfMinute, daysBetween, utcMidnight, type Day } from "@/core/dates";
 import { moneyFor, type Money } from "@/core/money";
 import type { Span } from "@/core/spans";
 import { dayAt, minuteAt } from "@/core/zones";
@@ -25,6 +25,12 @@ export function formatDayFrom(today: Day, day: Day): string {
   if (day === addDays(today, 1)) return "Tomorrow";
   if (day === addDays(today, -1)) return "Yesterday";
   return formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? "short" : "withYear");
+}
+
+/** The same, but never without its date: "Today, Wed 6 Jan". */
+export function formatDayInFull(today: Day, day: Day): string {
+  const name = formatDayFrom(today, day);
+  return Math.abs(daysBetween(today, day)) <= 1 ? `${name}, ${formatDay(day)}` : name;
 }
 
 /** Minutes after 00:00 in the device's habit: "14:30" or "2:30 PM". */

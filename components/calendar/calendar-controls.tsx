@@ -1,0 +1,45 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { PeriodBar } from "@/components/ui/period-bar";
+import { Bar } from "@/components/ui/screen";
+import { Segmented } from "@/components/ui/segmented";
+import { addDays, startOfPeriod } from "@/core/dates";
+import { useWidth } from "@/hooks/use-width";
+import { formatDay, formatDayInFull } from "@/lib/formats";
+import { JumpSheet } from "./jump-sheet";
+import { VIEWS, type CalendarPlace } from "./use-calendar-place";
+
+function titleOf({ view, date, today }: CalendarPlace): string {
+  if (view === "month") return formatDay(date, "month");
+  if (view === "day") return formatDayInFull(today, date);
+  const monday = startOfPeriod(date, "week");
+  const sunday = addDays(monday, 6);
+  const from = monday.slice(0, 7) === sunday.slice(0, 7) ? Number(monday.slice(8)) : formatDay(monday, "dayAndMonth");
+  return `${from} – ${formatDay(sunday, "dayAndMonth")} ${sunday.slice(0, 4)}`;
+}
+
+/** The view switch, Today, and the period's name between its arrows. The name opens a jump to any date. */
+export function CalendarControls({ place }: { place: CalendarPlace }) {
+  const { view, date, today, show, step } = place;
+  const { isWide } = useWidth();
+  const [isJumping, setJumping] = useState(false);
+
+  return (
+    <Bar className={isWide ? "flex-row items-center justify-between gap-4 pb-2" : undefined}>
+      <View className={isWide ? "w-96 flex-row gap-2" : "flex-row gap-2"}>
+        <View className="flex-1">
+          <Segmented label="View" options={VIEWS} value={view} onChange={(chosen) => show(chosen, date)} />
+        </View>
+        <Button label="Today" kind="neutral" compact className="rounded-xl px-3" onPress={() => show(view, today)} />
+      </View>
+      <View className={isWide ? "max-w-96 flex-1" : "-mx-2.5"}>
+        <PeriodBar period={view} title={titleOf(place)} onStep={step} onTitlePress={() => setJumping(true)} />
+      </View>
+      {isJumping && (
+        <JumpSheet date={date} today={today} onPick={(day) => show(view, day)} onClose={() => setJumping(false)} />
+      )}
+    </Bar>
+  );
+}

@@ -1,0 +1,64 @@
+import { memo } from "react";
+import { Pressable, View, type GestureResponderEvent } from "react-native";
+
+import type { Day } from "@/core/dates";
+import type { DayLayout } from "@/core/day-layout";
+import type { Appointment } from "@/core/records";
+import { DayShading } from "./day-shading";
+import { minutesAt } from "./geometry";
+import { CountBlock, JobBlock } from "./job-block";
+import { NowLine } from "./now-line";
+import { pressedY } from "./pointer";
+import type { CalendarDay } from "./use-agendas";
+
+export interface Column {
+  agenda: CalendarDay;
+  layout: DayLayout;
+}
+
+export interface ColumnActions {
+  onFreeTime: (day: Day, minute: number) => void;
+  onJob: (id: string, step?: "time") => void;
+  onCount: (day: Day, jobs: Appointment[]) => void;
+}
+
+interface DayColumnProps {
+  column: Column;
+  width: number;
+  isToday: boolean;
+  liftedId: string | undefined;
+  actions: ColumnActions;
+}
+
+/** A tap that lands a hair above a line means the time of that line. */
+const TAP_SLACK = 2;
+
+export const DayColumn = memo(function DayColumn({ column, width, isToday, liftedId, actions }: DayColumnProps) {
+  const { agenda, layout } = column;
+  const bookAt = (event: GestureResponderEvent) =>
+    actions.onFreeTime(agenda.day, minutesAt(pressedY(event) + TAP_SLACK));
+
+  return (
+    <View style={{ width }}>
+      <View className="absolute inset-0 border-l border-muted/20">
+        <DayShading agenda={agenda} isNarrow={width < 120} />
+      </View>
+      {/* Without a pointer there is no position to book at; the + button is the way then. */}
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        testID={`free-${agenda.day}`}
+        disabled={agenda.knowledge !== "known"}
+        className="absolute inset-0 active:bg-brand/5"
+        onPress={bookAt}
+      />
+      {layout.blocks.map((box) => (
+        <JobBlock key={box.job.id} box={box} isLifted={box.job.id === liftedId} onOpen={actions.onJob} />
+      ))}
+      {layout.counts.map((box) => (
+        <CountBlock key={`${box.start} ${box.left}`} box={box} onPress={() => actions.onCount(agenda.day, box.jobs)} />
+      ))}
+      {isToday && <NowLine />}
+    </View>
+  );
+});

@@ -1,0 +1,106 @@
+import { memo } from "react";
+import { Pressable } from "react-native";
+
+import { STATUS_LOOK } from "@/components/booking/status-look";
+import { useIsOverbooked } from "@/components/booking/use-overbooked";
+import { useParties } from "@/components/booking/use-parties";
+import { Text } from "@/components/ui/text";
+import type { Box } from "@/core/day-layout";
+import { servicesSummary, vehicleWithPlate } from "@/core/names";
+import type { Appointment, Status } from "@/core/records";
+import { STATUS_NAMES } from "@/core/statuses";
+import { counted } from "@/core/text";
+import { useFormats } from "@/hooks/use-business";
+import { spanOf } from "@/lib/cache/derived";
+import { cn } from "@/lib/cn";
+import { formatClock } from "@/lib/formats";
+import { BlockFace, isSideways } from "./block-face";
+import { frameOf } from "./geometry";
+
+/** A job that was called off is only an outline, so that its time does not look taken. */
+const SURFACES: Record<Status, string> = {
+  scheduled: "border-info bg-info/20",
+  completed: "border-good bg-good/20",
+  cancelled: "border border-dashed border-bad",
+  no_show: "border border-dashed border-caution",
+};
+
+const OVERBOOKED = { icon: "warning", tone: "bad" } as const;
+
+const MOVE_ACTIONS = [{ name: "move", label: "Move to…" }];
+
+/** A box less the hairline that parts it from its neighbours. */
+function styleOf(box: Box) {
+  const { top, height } = frameOf(box);
+  return { top: top + 1, height: height - 1, left: box.left + 1, width: box.width - 1 };
+}
+
+interface JobBlockProps {
+  box: Box & { job: Appointment };
+  isLifted: boolean;
+  onOpen: (id: string, step?: "time") => void;
+}
+
+export const JobBlock = memo(function JobBlock({ box, isLifted, onOpen }: JobBlockProps) {
+  const { job } = box;
+  const { dayAndTime, end } = useFormats();
+  const { clientName, vehicle } = useParties(job);
+  const isOverbooked = useIsOverbooked(job.id);
+  const isScheduled = job.status === "scheduled";
+  const hasEdge = isScheduled || job.status === "completed";
+  const span = spanOf(job);
+  const style = styleOf(box);
+  const facts = [
+    `${dayAndTime(span.start)} – ${end(span)}`,
+    vehicle && vehicleWithPlate(vehicle),
+    clientName,
+    servicesSummary(job.items),
+    STATUS_NAMES[job.status],
+    isOverbooked && "Overbooked",
+  ];
+
+  return (
+    <Pressable
+      role="button"
+      testID={`block-${job.id}`}
+      aria-label={facts.filter(Boolean).join(", ")}
+      accessibilityActions={isScheduled ? MOVE_ACTIONS : undefined}
+      onAccessibilityAction={() => onOpen(job.id, "time")}
+      onPress={() => onOpen(job.id)}
+      className={cn(
+        "absolute overflow-hidden active:opacity-60",
+        SURFACES[job.status],
+        isSideways(style.width) ? "rounded" : "rounded-md",
+        hasEdge && (isSideways(style.width) ? "border-t-2" : "border-l-[3px]"),
+        isOverbooked && "border-bad",
+        isLifted && "opacity-30 active:opacity-30",
+      )}
+      style={style}
+    >
+      <BlockFace
+        job={job}
+        width={style.width}
+        height={style.height}
+        mark={isOverbooked ? OVERBOOKED : isScheduled ? undefined : STATUS_LOOK[job.status]}
+      />
+    </Pressable>
+  );
+});
+
+/** Stands for the jobs that the column has no lanes for. */
+export function CountBlock({ box, onPress }: { box: Box & { jobs: Appointment[] }; onPress: () => void }) {
+  const count = box.jobs.length;
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${counted(count, "more job")} from ${formatClock(box.start)}`}
+      onPress={onPress}
+      className="absolute items-center overflow-hidden rounded bg-muted/20 active:opacity-60"
+      style={styleOf(box)}
+    >
+      <Text variant="tiny" allowFontScaling={false} className="text-[10px] leading-[15px] tracking-tighter">
+        {box.width > (count > 9 ? 21 : 14) ? `+${count}` : count}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,77 @@
+import { useLayoutEffect, useMemo, useState, type ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+
+import type { Day } from "@/core/dates";
+import { layOutDay } from "@/core/day-layout";
+import { DAY_MINUTES } from "@/core/time-grid";
+import { useBusiness } from "@/hooks/use-business";
+import { DayColumn, type ColumnActions } from "./day-column";
+import type { Move } from "./drag";
+import { AXIS_WIDTH, pointsOf } from "./geometry";
+import { GestureSurface } from "./gesture-surface";
+import { HourLines } from "./hour-lines";
+import { DragReadout, LiftedBlock } from "./lifted-block";
+import { MoveSheet } from "./move-sheet";
+import { createScroller } from "./scroller";
+import type { CalendarDay } from "./use-agendas";
+import { useDrag } from "./use-drag";
+
+/** Leaves the first hour's label whole. */
+const SCROLL_MARGIN = 12;
+
+const SURFACE = { height: pointsOf(DAY_MINUTES), paddingLeft: AXIS_WIDTH, flexDirection: "row" } as const;
+
+interface TimeGridProps {
+  agendas: CalendarDay[];
+  today: Day;
+  columnWidth: number;
+  /** The minute at the top. The grid scrolls there whenever it changes. */
+  topMinute: number;
+  heading: ReactNode;
+  actions: ColumnActions;
+  onSwipe: (count: -1 | 1) => void;
+}
+
+/** One column a day over the 24 hours, on which jobs are dragged. */
+export function TimeGrid({ agendas, today, columnWidth, topMinute, heading, actions, onSwipe }: TimeGridProps) {
+  const business = useBusiness();
+  const columns = useMemo(
+    () => agendas.map((agenda) => ({ agenda, layout: layOutDay(agenda, business.capacity, columnWidth - 1) })),
+    [agendas, business.capacity, columnWidth],
+  );
+
+  const [scroller] = useState(createScroller);
+  useLayoutEffect(() => scroller.scrollTo(pointsOf(topMinute) - SCROLL_MARGIN), [scroller, topMinute]);
+
+  const board = { business, columns, columnWidth, scroller };
+  const [dropped, setDropped] = useState<Move>();
+  const { lifted, drags } = useDrag(board, setDropped);
+  const move = lifted ?? dropped;
+
+  return (
+    <>
+      <View className="border-b border-muted/20">
+        {heading}
+        {lifted && <DragReadout move={lifted} />}
+      </View>
+      <ScrollView {...scroller.props} role="group" aria-label="Hours" tabIndex={0} showsVerticalScrollIndicator={false}>
+        <GestureSurface onSwipe={onSwipe} drags={drags} style={SURFACE}>
+          <HourLines />
+          {columns.map((column, index) => (
+            <DayColumn
+              // The columns stay mounted from day to day and from week to week.
+              key={index}
+              column={column}
+              width={columnWidth}
+              isToday={column.agenda.day === today}
+              liftedId={move?.job.id}
+              actions={actions}
+            />
+          ))}
+          {move && <LiftedBlock move={move} board={board} />}
+        </GestureSurface>
+      </ScrollView>
+      {dropped && <MoveSheet move={dropped} onChange={setDropped} />}
+    </>
+  );
+}

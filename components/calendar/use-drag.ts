@@ -1,0 +1,60 @@
+import { useEffect, useState } from "react";
+import { Platform } from "react-native";
+import { Gesture, PointerType, type PanGesture } from "react-native-gesture-handler";
+
+import { gripAt, startDrag, type Board, type Grip, type Move } from "./drag";
+import { takeOverPointer } from "./pointer";
+
+const HOLD_MS = 300;
+
+/**
+ * The grid has one set of gestures, which find their block by position: a set for each block would cost
+ * more than drawing it. They run on the JavaScript thread, where they can call `core/`.
+ */
+function createGestures(onMove: (move: Move | undefined) => void, onDrop: (move: Move) => void) {
+  let grip: Grip | undefined;
+  let drag: ReturnType<typeof startDrag> | undefined;
+
+  const pan = (board: Board) =>
+    Gesture.Pan()
+      .runOnJS(true)
+      .maxPointers(1)
+      .onBegin((pointer) => {
+        grip = gripAt(board, pointer);
+      })
+      .onStart((pointer) => {
+        if (!grip) return;
+        takeOverPointer();
+        drag = startDrag(board, grip, onMove);
+        drag.follow(pointer);
+      })
+      .onUpdate((pointer) => drag?.follow(pointer))
+      .onEnd((_, isComplete) => {
+        const move = drag?.stop();
+        drag = undefined;
+        onMove(undefined);
+        if (move && isComplete) onDrop(move);
+      });
+
+  function on(board: Board): PanGesture[] {
+    const hold = pan(board).withTestId("hold").activateAfterLongPress(HOLD_MS);
+    if (Platform.OS !== "web") return [hold];
+    // A mouse scrolls with its wheel, so it need not wait.
+    const pull = pan(board)
+      .minDistance(5)
+      .onTouchesDown(({ pointerType }, gesture) => {
+        if (pointerType !== PointerType.MOUSE || !grip) gesture.fail();
+      });
+    return [hold, pull];
+  }
+
+  return { on, abandon: () => void drag?.stop() };
+}
+
+/** The gestures that drag a scheduled block, and the block that is in the air. `onDrop` must not change. */
+export function useDrag(board: Board, onDrop: (move: Move) => void) {
+  const [lifted, setLifted] = useState<Move>();
+  const [gestures] = useState(() => createGestures(setLifted, onDrop));
+  useEffect(() => gestures.abandon, [gestures]);
+  return { lifted, drags: gestures.on(board) };
+}
