@@ -20,6 +20,7 @@ import { limiter } from "./http/rate-limits";
 import { webApp } from "./http/web-app";
 import { packageRoutes } from "./packages/routes";
 import { Refusal } from "./refusal";
+import { unsubscribeRoutes } from "./reminders/routes";
 import { serviceRoutes } from "./services/routes";
 import { timeOffRoutes } from "./time-off/routes";
 import { transactionRoutes } from "./transactions/routes";
@@ -66,7 +67,7 @@ export function createApp(context: Context, webDir = WEB_DIR): Express {
     hasAccounts(db); // Throws if the database doesn't answer.
     response.json({ status: "ok" });
   });
-  app.use(signInRoutes(context));
+  app.use(signInRoutes(context), unsubscribeRoutes(context));
 
   app.use(requireSession(context));
   if (settings.rateLimitPerMin > 0) app.use(limitPerAccount(settings.rateLimitPerMin));

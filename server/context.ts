@@ -21,4 +21,7 @@ export interface Shop {
   now: string;
 }
 
+/** How long the work in hand may take after a stop. Docker, the least patient, kills after ten seconds. */
+export const STOP_GRACE_MS = 8000;
+
 export const isoOf = (instant: number): string => new Date(instant).toISOString();

@@ -2,8 +2,7 @@ import { once } from "node:events";
 import { createServer, type RequestListener } from "node:http";
 import type { AddressInfo } from "node:net";
 
-/** How long the requests in hand may take after a stop, within the ten seconds that service managers allow. */
-const GRACE_MS = 8000;
+import { STOP_GRACE_MS } from "../context";
 
 export interface Listener {
   url: string;
@@ -23,7 +22,7 @@ export async function listen(app: RequestListener, { host, port }: { host: strin
     async close() {
       // A kept-alive connection that is busy now would stay open after its answer.
       const sweep = setInterval(() => server.closeIdleConnections(), 50);
-      const deadline = setTimeout(() => server.closeAllConnections(), GRACE_MS);
+      const deadline = setTimeout(() => server.closeAllConnections(), STOP_GRACE_MS);
       await once(server.close(), "close");
       clearInterval(sweep);
       clearTimeout(deadline);

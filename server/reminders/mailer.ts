@@ -16,5 +16,5 @@ export interface Mail {
 export type Outcome = "sent" | "deferred" | "rejected" | "unknown";
 
 export interface Mailer {
-  send(mail: Mail): Promise<Outcome>;
+  send(mail: Mail, signal: AbortSignal): Promise<Outcome>;
 }

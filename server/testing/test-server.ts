@@ -4,6 +4,7 @@ import { createApp } from "../app";
 import { readSettings } from "../config/settings";
 import { openDatabase } from "../database/open";
 import { listen } from "../http/listen";
+import { reminderJob } from "../reminders/job";
 import { apiAt, newAccount, newBusiness, newGarage } from "./api";
 
 /** Settings that turn mail on. No connection is made: the recording mailer takes the messages. */
@@ -33,7 +34,19 @@ export async function startTestServer({
   const app = createApp(context, webDir);
   const { url, close } = await listen(app, context.settings);
 
+  const sent = [];
+  const recordingMailer = {
+    async send(mail) {
+      sent.push(mail);
+      return "sent";
+    },
+  };
+
   return {
+    /** What the recording mailer was given. */
+    sent,
+    /** One run of the reminder job, which needs `env: MAIL_ON`. */
+    runReminders: (mailer = recordingMailer) => reminderJob(context, context.settings.mail, mailer).run(),
     url,
     app,
     context,
