@@ -13,7 +13,7 @@ export function migrate(sqlite: Sqlite.Database, migrationsFolder = MIGRATIONS_D
   const missing = () => {
     const format = formatOf(sqlite);
     if (format > migrations.length) {
-      throw new Error(`${sqlite.name} was written by a newer release. Upgrade, or restore an older backup.`);
+      throw new Error("It was written by a newer release. Upgrade, or restore an older backup.");
     }
     return migrations.slice(format);
   };

@@ -27,10 +27,14 @@ export function openDatabase(file: string) {
 }
 
 export function openOrCreateDatabase(dataDir: string): Database {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  // SQLite would make the file readable by all. Its journals take the mode that the file has.
-  closeSync(openSync(databaseFile(dataDir), "a", 0o600));
-  return openDatabase(databaseFile(dataDir));
+  try {
+    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    // SQLite would make the file readable by all. Its journals take the mode that the file has.
+    closeSync(openSync(databaseFile(dataDir), "a", 0o600));
+    return openDatabase(databaseFile(dataDir));
+  } catch (cause) {
+    throw new Error(`Can't open the database in DATA_DIR ${dataDir}: ${(cause as Error).message}`, { cause });
+  }
 }
 
 /** Checks and writes as one step: the write lock is taken first, so no other process gets in between. */
