@@ -1,0 +1,60 @@
+import { expect, test } from "vitest";
+
+import { aGarage, at, idsOf } from "../testing/fixtures";
+
+const listed = async (garage, query) => idsOf((await garage.get(`/appointments?${new URLSearchParams(query)}`)).items);
+
+test("a range gives what overlaps it, also from an earlier day", async () => {
+  const garage = await aGarage({ capacity: 5 });
+  await garage.book(at("23:30", 1));
+  const overMidnight = await garage.book(at("23:45", 1));
+  const inside = await garage.book(at("23:59"));
+  await garage.book(at("00:00", 3));
+  expect(await listed(garage, { from: at("00:00"), to: at("00:00", 3) })).toEqual([overMidnight.id, inside.id]);
+});
+
+test("status, client and order narrow and turn the list", async () => {
+  const garage = await aGarage();
+  const ben = await garage.post("/clients", { name: "Ben" });
+  const done = await garage.change(await garage.book(at("08:00")), { status: "completed" });
+  const bens = await garage.book(at("09:00"), { clientId: ben.id, vehicleId: null });
+  expect(await listed(garage, { status: "completed" })).toEqual([done.id]);
+  expect(await listed(garage, { clientId: ben.id })).toEqual([bens.id]);
+  expect(await listed(garage, { order: "desc" })).toEqual([bens.id, done.id]);
+});
+
+test("a search finds name, plate and phone whatever the case, accents and punctuation, and follows an edit", async () => {
+  const garage = await aGarage();
+  const lukasz = await garage.post("/clients", { name: "Łukasz" });
+  const anas = await garage.book(at("08:00"));
+  const his = await garage.book(at("09:00"), { clientId: lukasz.id, vehicleId: null });
+
+  for (const q of ["diaz", "DÍAZ", "ab12 cde", "AB-12-CDE", "7700900"]) {
+    expect(await listed(garage, { q })).toEqual([anas.id]);
+  }
+  expect(await listed(garage, { q: "lukasz" })).toEqual([his.id]);
+  expect(await listed(garage, { q: "%" })).toEqual([anas.id, his.id]);
+
+  await garage.put(`/clients/${garage.client.id}`, { name: "Ana Weiß" });
+  await garage.put(`/vehicles/${garage.vehicle.id}`, { plate: "ZZ 99" });
+  for (const q of ["weiss", "zz99", "7700900"]) expect(await listed(garage, { q })).toEqual([anas.id]);
+  for (const q of ["diaz", "ab12"]) expect(await listed(garage, { q })).toEqual([]);
+});
+
+test.each([{ order: "asc" }, { order: "desc" }, { order: "desc", q: "ana", from: at("00:00"), to: at("23:00") }])(
+  "pages of %o hold each appointment once, though starts tie and earlier rows go",
+  async (query) => {
+    const garage = await aGarage({ capacity: 5 });
+    for (const start of ["08:00", "08:00", "08:00", "09:00", "09:00", "10:00"]) await garage.book(at(start));
+    const all = await listed(garage, query);
+
+    const pages = [];
+    for (let cursor = ""; cursor !== null;) {
+      const page = await garage.get(`/appointments?${new URLSearchParams({ ...query, limit: "2", cursor })}`);
+      pages.push(idsOf(page.items));
+      await garage.delete(`/appointments/${page.items.at(-1).id}`);
+      cursor = page.nextCursor;
+    }
+    expect(pages).toEqual([all.slice(0, 2), all.slice(2, 4), all.slice(4, 6)]);
+  },
+);
