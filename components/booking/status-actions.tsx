@@ -70,7 +70,7 @@ export function StatusActions({ booking, appointment }: { booking: Booking; appo
       )}
       <View className="flex-row flex-wrap gap-2">
         {status === "scheduled" && (
-          <Button label="Cancel" {...minor} onPress={() => become("cancelled", "Cancelled")} />
+          <Button label="Cancel job" {...minor} onPress={() => become("cancelled", "Cancelled")} />
         )}
         {status === "scheduled" && <Button label="No-show" {...minor} onPress={markNoShow} />}
         {status === "completed" && (

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
@@ -49,7 +50,7 @@ export function TimeNotices({ notices }: { notices: readonly TimeNotice[] }) {
 
 const JOBS_NAMED = 4;
 
-function obstaclesOf(cache: Cache, { appointmentIds, timeOffIds }: Clash, { times }: Formats): string {
+function obstaclesOf(cache: Cache, { appointmentIds, timeOffIds }: Clash, { times }: Formats): string[] {
   const away = timeOffIds.map((id) => `Time off: ${cache.timeOff.get(id)?.label}`);
   const jobs = appointmentIds
     .flatMap((id) => cache.appointments.get(id) ?? [])
@@ -57,10 +58,10 @@ function obstaclesOf(cache: Cache, { appointmentIds, timeOffIds }: Clash, { time
     .map((job) => {
       const vehicle = cache.vehicles.get(job.vehicleId ?? "");
       const client = cache.clients.get(job.clientId ?? "")?.name ?? DELETED_CLIENT;
-      return `${times(spanOf(job))}  ${client}${vehicle ? `, ${vehicleName(vehicle)}` : ""}`;
+      return `${times(spanOf(job))} · ${client}${vehicle ? `, ${vehicleName(vehicle)}` : ""}`;
     });
   const more = jobs.length > JOBS_NAMED ? [`and ${jobs.length - JOBS_NAMED} more`] : [];
-  return [...away, ...jobs.slice(0, JOBS_NAMED), ...more].join("\n");
+  return [...away, ...jobs.slice(0, JOBS_NAMED), ...more];
 }
 
 interface ClashNoticeProps {
@@ -76,7 +77,7 @@ interface ClashNoticeProps {
 export function ClashNotice({ job, clash, onPick, onBookAnyway, busy }: ClashNoticeProps) {
   const formats = useFormats();
   const query = useFitQuery(job.id, job.durationMin);
-  const obstacles = useCache((cache) => obstaclesOf(cache, clash, formats));
+  const obstacles = useCache(useShallow((cache) => obstaclesOf(cache, clash, formats)));
   const { earlier, later } = nearestFits(query, job.start);
 
   const { timeZone } = query.business;
