@@ -2,7 +2,7 @@ import type { DayAgenda, Piece } from "./agenda";
 import { bundle, packLanes, type Cluster } from "./lanes";
 import { fullSpans } from "./load";
 import type { Appointment } from "./records";
-import { overlaps } from "./spans";
+import { overlaps, spanOfJob } from "./spans";
 import { DAY_MINUTES, type Extent } from "./time-grid";
 
 /** A rectangle in a day's column: minutes down, points across. */
@@ -11,10 +11,18 @@ export interface Box extends Extent {
   width: number;
 }
 
+export interface Block extends Box {
+  job: Appointment;
+}
+
+/** Stands for jobs that found no lane. */
+export interface Count extends Box {
+  jobs: Appointment[];
+}
+
 export interface DayLayout {
-  blocks: (Box & { job: Appointment })[];
-  /** Each stands for jobs that found no lane. */
-  counts: (Box & { jobs: Appointment[] })[];
+  blocks: Block[];
+  counts: Count[];
 }
 
 type JobPiece = Piece<Appointment>;
@@ -56,35 +64,38 @@ function place({ lanes: needed, members }: Cluster<JobPiece>, lanes: number, lef
   };
 }
 
-/** One lane a bay where they fit. Where they don't, a strip on the right stays empty while any bay is free. */
-function placeWork(work: JobPiece[], capacity: number, width: number, mostLanes: number): DayLayout[] {
-  const bayLanes = Math.min(capacity, Math.floor(width / ROOMY_LANE));
-  const strip = Math.min(32, width / 8);
-  const full = fullSpans(work, capacity);
-  const hasRoom = (extent: Extent) => !full.some((span) => overlaps(span, extent));
+/** One lane a bay where they fit. Where they don't, a strip on the right stays empty while a bay is free. */
+function placeInBays(cluster: Cluster<JobPiece>, capacity: number, width: number, column: number): DayLayout {
+  const full = fullSpans(
+    cluster.members.map(({ item }) => item.span),
+    capacity,
+  );
+  const bayLanes = Math.min(capacity, Math.floor(column / ROOMY_LANE));
+  const lanes = Math.min(Math.max(cluster.lanes, bayLanes), mostLanesIn(column));
+  const hidesFreeBay = cluster.lanes === lanes ? full.length === 0 : cluster.lanes > lanes && capacity >= lanes;
+  const { blocks, counts } = place(cluster, lanes, 0, hidesFreeBay ? width - Math.min(32, width / 8) : width);
 
-  return packLanes(work.map(atLeastTappable)).map((cluster) => {
-    const lanes = Math.min(Math.max(cluster.lanes, bayLanes), mostLanes);
-    const fillsEveryLane = cluster.lanes === lanes && cluster.members.every(({ item }) => hasRoom(item));
-    const hasStrip = fillsEveryLane || (cluster.lanes > lanes && capacity >= lanes);
-    const { blocks, counts } = place(cluster, lanes, 0, hasStrip ? width - strip : width);
-    return { blocks, counts: counts.map((box) => (hasRoom(box) ? box : { ...box, width: width - box.left })) };
-  });
+  const meetsFull = ({ jobs }: Count) => jobs.some((job) => full.some((span) => overlaps(span, spanOfJob(job))));
+  return { blocks, counts: counts.map((box) => (meetsFull(box) ? { ...box, width: width - box.left } : box)) };
 }
 
 /** Where a day's jobs stand in a column. Those that were called off keep to a narrow rail, out of the bays. */
 export function layOutDay(
   { work, calledOff }: Pick<DayAgenda, "work" | "calledOff">,
   capacity: number,
-  width: number,
+  column: number,
 ): DayLayout {
-  const rail = calledOff.length === 0 ? 0 : Math.max(10, width / 9);
-  const railLanes = Math.max(1, Math.floor(rail / 18));
+  const rail = Math.max(10, column / 10);
+  const railLanes = Math.max(1, Math.floor(rail / 16));
+  const onRail = calledOff.map(atLeastTappable);
+  const meetsRail = ({ members }: Cluster<JobPiece>) =>
+    members.some(({ item }) => onRail.some((other) => overlaps(item, other)));
+
   const parts = [
-    ...placeWork(work, capacity, width - rail, mostLanesIn(width)),
-    ...packLanes(calledOff.map(atLeastTappable)).map((cluster) =>
-      place(cluster, Math.min(cluster.lanes, railLanes), width - rail, rail),
+    ...packLanes(work.map(atLeastTappable)).map((cluster) =>
+      placeInBays(cluster, capacity, meetsRail(cluster) ? column - rail : column, column),
     ),
+    ...packLanes(onRail).map((cluster) => place(cluster, Math.min(cluster.lanes, railLanes), column - rail, rail)),
   ];
   return { blocks: parts.flatMap(({ blocks }) => blocks), counts: parts.flatMap(({ counts }) => counts) };
 }

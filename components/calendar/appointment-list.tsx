@@ -69,7 +69,7 @@ function NothingListed({ isFiltered, onClear }: { isFiltered: boolean; onClear: 
     <EmptyState
       icon="event-note"
       title="No appointments yet"
-      hint="The jobs that you book are listed here, day by day."
+      hint="Jobs that you book are listed here by day."
       action={{ label: "Add an appointment", icon: "add", onPress: () => navigation.navigate("NewAppointment") }}
     />
   );

@@ -1,99 +1,103 @@
 import { View } from "react-native";
 
-import { useParties } from "@/components/booking/use-parties";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { Tone } from "@/components/ui/tones";
-import { servicesSummary, vehicleName, vehicleWithPlate } from "@/core/names";
-import type { Appointment } from "@/core/records";
-import { useFormats } from "@/hooks/use-business";
-import { spanOf } from "@/lib/cache/derived";
+import { vehicleName, vehicleWithPlate } from "@/core/names";
+import type { Vehicle } from "@/core/records";
 
 const LINE_HEIGHT = 14;
-const TEXT_GROWTH = 1.3;
+const LETTER_WIDTH = 6.5;
 
-/** Below these widths a block's text is turned on its side, cut to single words, and given a line a fact. */
-const WIDTHS = { sideways: 34, words: 66, facts: 170 };
+/** Below these widths a block's text is turned on its side, cut to single words, and given a line for each fact. */
+const WIDTHS = { sideways: 34, words: 64, facts: 190 };
 
 export const isSideways = (width: number): boolean => width < WIDTHS.sideways;
 
-/** What a block says, the most telling first. */
-function useLines(job: Appointment, width: number, room: number): string[] {
-  const { times } = useFormats();
-  const { clientName, vehicle } = useParties(job);
-  const services = servicesSummary(job.items);
+export interface JobFacts {
+  vehicle: Vehicle | undefined;
+  clientName: string;
+  services: string;
+  times: string;
+}
 
+/** What a block says, the most telling first. */
+function linesOf({ vehicle, clientName, services, times }: JobFacts, width: number, room: number): string[] {
   if (width < WIDTHS.words) {
     const firstName = clientName.split(" ")[0] ?? "";
     return vehicle ? [vehicle.model, firstName] : [firstName];
   }
   if (width < WIDTHS.facts) {
-    return [vehicle && vehicleName(vehicle), vehicle?.plate, clientName, services].filter((line) => line != null);
+    const ifItFits = (text: string) => (text.length * LETTER_WIDTH < width - 10 ? text : undefined);
+    const name = vehicle && (ifItFits(vehicleName(vehicle)) ?? vehicle.model);
+    return [name, vehicle?.plate, clientName, services, ifItFits(times)].filter((line) => line != null);
   }
   const [first = "", ...others] = [...(vehicle ? [vehicleWithPlate(vehicle)] : []), clientName, services];
   if (room === 1) return [[first, ...others].join(" · ")];
-  return room === 2 ? [first, others.join(" · ")] : [first, ...others, times(spanOf(job))];
+  return room === 2 ? [first, others.join(" · ")] : [first, ...others, times];
 }
 
 interface BlockFaceProps {
-  job: Appointment;
+  facts: JobFacts;
   width: number;
   height: number;
-  mark?: { icon: IconName; tone: Tone };
+  mark: { icon: IconName; tone: Tone } | undefined;
+}
+
+function SidewaysFace({ facts, width, height, mark }: BlockFaceProps) {
+  const length = height - (mark ? 19 : 6);
+  const words = linesOf(facts, width, 1).slice(0, length > 100 ? 2 : 1);
+  return (
+    <>
+      {mark && <Icon name={mark.icon} tone={mark.tone} size={Math.min(12, width - 3)} />}
+      {length >= 24 && width >= 12 && (
+        <Text
+          variant="tiny"
+          numberOfLines={1}
+          allowFontScaling={false}
+          className="max-w-[2000px] text-[10px] leading-[14px]"
+          style={{ width: length, marginTop: (length - LINE_HEIGHT) / 2 + 2, transform: [{ rotate: "90deg" }] }}
+        >
+          {words.join(" · ")}
+        </Text>
+      )}
+    </>
+  );
 }
 
 /** As much of the vehicle, plate, client and services as fits. */
-export function BlockFace({ job, width, height, mark }: BlockFaceProps) {
-  const padding = height > 2 * LINE_HEIGHT + 4 ? 2 : 0;
-  const room = Math.max(1, Math.floor((height - padding) / LINE_HEIGHT));
-  const lines = useLines(job, width, room).slice(0, room);
-  const icon = mark && <Icon name={mark.icon} tone={mark.tone} size={Math.min(12, width - 1)} />;
+export function BlockFace(props: BlockFaceProps) {
+  const { facts, width, height, mark } = props;
+  if (isSideways(width)) return <SidewaysFace {...props} />;
 
-  if (isSideways(width)) {
-    const length = height - (mark ? 20 : 6);
-    return (
-      <View className="items-center pt-px">
-        {icon}
-        {length >= 22 && width >= 12 && (
-          <Text
-            variant="tiny"
-            numberOfLines={1}
-            allowFontScaling={false}
-            className="max-w-[2000px] text-[11px] leading-[14px]"
-            style={{ width: length, marginTop: (length - LINE_HEIGHT) / 2 + 1, transform: [{ rotate: "90deg" }] }}
-          >
-            {lines.slice(0, length > 90 ? 2 : 1).join(" · ")}
-          </Text>
-        )}
-      </View>
-    );
-  }
-
+  const top = height > 2 * LINE_HEIGHT + 4 ? 2 : 0;
+  const room = Math.max(1, Math.floor((height - top) / LINE_HEIGHT));
+  const lines = linesOf(facts, width, room).slice(0, room);
   const isNarrow = width < WIDTHS.words;
-  const markStandsBelow = isNarrow && room > lines.length;
+  const size = isNarrow
+    ? "px-0.5 text-[10px] leading-[14px]"
+    : width < WIDTHS.facts
+      ? "px-1"
+      : "px-1.5 text-[0.75rem] leading-[0.875rem]";
+  const markTop = top + 1 + (isNarrow && room > lines.length ? lines.length * LINE_HEIGHT : 0);
+
   return (
     <>
-      {/* A line that large text pushes past the bottom wraps out of sight, instead of being cut in half. */}
-      <View
-        className={isNarrow ? "mx-0.5 flex-1 flex-wrap overflow-hidden" : "mx-1 flex-1 flex-wrap overflow-hidden"}
-        style={{ paddingTop: padding }}
-      >
-        {lines.map((line, index) => (
-          <Text
-            key={index}
-            variant="tiny"
-            numberOfLines={1}
-            maxFontSizeMultiplier={TEXT_GROWTH}
-            className={index > 0 ? "w-full font-regular" : mark && !markStandsBelow ? "w-full pr-3" : "w-full"}
-          >
-            {line}
-          </Text>
-        ))}
-        {markStandsBelow && icon}
-      </View>
-      {icon && !markStandsBelow && (
-        <View className="absolute right-0.5" style={{ top: padding + 1 }}>
-          {icon}
+      {lines.map((line, index) => (
+        <Text
+          key={index}
+          variant="tiny"
+          numberOfLines={1}
+          maxFontSizeMultiplier={isNarrow ? 1 : 1.3}
+          className={`w-full ${size} ${index > 0 ? "font-regular" : mark && markTop < LINE_HEIGHT ? "pr-4" : ""}`}
+          style={index === 0 ? { marginTop: top } : undefined}
+        >
+          {line}
+        </Text>
+      ))}
+      {mark && (
+        <View className="absolute right-0.5" style={{ top: markTop }}>
+          <Icon name={mark.icon} tone={mark.tone} size={12} />
         </View>
       )}
     </>

@@ -6,8 +6,8 @@ import type { DayLayout } from "@/core/day-layout";
 import type { Appointment } from "@/core/records";
 import { DayShading } from "./day-shading";
 import { minutesAt } from "./geometry";
+import { NowLine } from "./hours";
 import { CountBlock, JobBlock } from "./job-block";
-import { NowLine } from "./now-line";
 import { pressedY } from "./pointer";
 import type { CalendarDay } from "./use-agendas";
 

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
 import { Text } from "@/components/ui/text";
+import { SHORTEST_BLOCK_MIN } from "@/core/day-layout";
 import { spansOutside } from "@/core/spans";
 import { clockChangeOn, DAY_MINUTES, extentOn, type Extent } from "@/core/time-grid";
 import { useBusiness } from "@/hooks/use-business";
@@ -9,19 +10,26 @@ import type { CalendarDay } from "./use-agendas";
 
 const WHOLE_DAY: Extent = { start: 0, end: DAY_MINUTES };
 
+const CLOCK_CHANGES = {
+  skipped: { short: "None", long: "Skipped: clocks go forward" },
+  repeated: { short: "Twice", long: "Twice: clocks go back" },
+};
+
 interface BandProps {
   extent: Extent;
   label: string;
-  /** The label stands here if the band reaches it, so that a whole day off is named where the grid opens. */
-  labelAt?: number;
+  /** Where the label would be hidden, or out of sight when the grid opens. */
+  avoid: Extent[];
   className: string;
 }
 
-function Band({ extent, label, labelAt = 0, className }: BandProps) {
-  const paddingTop = labelAt > extent.start && labelAt < extent.end ? pointsOf(labelAt - extent.start) : 0;
+function Band({ extent, label, avoid, className }: BandProps) {
+  const gaps = spansOutside(extent, [...avoid].sort((a, b) => a.start - b.start));
+  const labelAt = gaps.find(({ start, end }) => end - start >= SHORTEST_BLOCK_MIN) ?? extent;
+  const paddingTop = pointsOf(labelAt.start - extent.start);
   return (
     <View className={className} style={{ ...frameOf(extent), paddingTop }}>
-      <Text variant="tiny" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.3} className="p-0.5 text-right">
+      <Text variant="tiny" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.3} className="px-0.5 py-px text-right">
         {label}
       </Text>
     </View>
@@ -32,10 +40,8 @@ function Band({ extent, label, labelAt = 0, className }: BandProps) {
 export function DayShading({ agenda, isNarrow }: { agenda: CalendarDay; isNarrow: boolean }) {
   const { timeZone } = useBusiness();
   const open = agenda.open && extentOn(agenda.span, agenda.open, timeZone);
+  const jobs = [...agenda.work, ...agenda.calledOff];
   const change = clockChangeOn(agenda.day, timeZone);
-  const changeWords = change?.isSkipped
-    ? ["Clocks go forward", "No hour"]
-    : ["Clocks go back: this hour comes twice", "Twice"];
 
   return (
     <>
@@ -47,14 +53,15 @@ export function DayShading({ agenda, isNarrow }: { agenda: CalendarDay; isNarrow
           key={away.item.id}
           extent={away}
           label={away.item.label}
-          labelAt={open?.start}
+          avoid={[...jobs, { start: 0, end: open?.start ?? 0 }]}
           className="absolute inset-x-0 overflow-hidden border-y border-caution/40 bg-caution/15"
         />
       ))}
       {change && (
         <Band
           extent={change}
-          label={changeWords[isNarrow ? 1 : 0] ?? ""}
+          avoid={jobs}
+          label={CLOCK_CHANGES[change.isSkipped ? "skipped" : "repeated"][isNarrow ? "short" : "long"]}
           className="absolute inset-x-0 overflow-hidden border-y border-dashed border-muted/50"
         />
       )}

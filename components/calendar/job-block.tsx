@@ -1,13 +1,14 @@
 import { memo } from "react";
-import { Pressable } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { STATUS_LOOK } from "@/components/booking/status-look";
 import { useIsOverbooked } from "@/components/booking/use-overbooked";
 import { useParties } from "@/components/booking/use-parties";
 import { Text } from "@/components/ui/text";
-import type { Box } from "@/core/day-layout";
+import { isInWorkshop } from "@/core/agenda";
+import type { Block, Box, Count } from "@/core/day-layout";
 import { servicesSummary, vehicleWithPlate } from "@/core/names";
-import type { Appointment, Status } from "@/core/records";
+import type { Status } from "@/core/records";
 import { STATUS_NAMES } from "@/core/statuses";
 import { counted } from "@/core/text";
 import { useFormats } from "@/hooks/use-business";
@@ -36,25 +37,25 @@ function styleOf(box: Box) {
 }
 
 interface JobBlockProps {
-  box: Box & { job: Appointment };
+  box: Block;
   isLifted: boolean;
   onOpen: (id: string, step?: "time") => void;
 }
 
 export const JobBlock = memo(function JobBlock({ box, isLifted, onOpen }: JobBlockProps) {
   const { job } = box;
-  const { dayAndTime, end } = useFormats();
+  const { dayAndTime, end, times } = useFormats();
   const { clientName, vehicle } = useParties(job);
   const isOverbooked = useIsOverbooked(job.id);
   const isScheduled = job.status === "scheduled";
-  const hasEdge = isScheduled || job.status === "completed";
   const span = spanOf(job);
+  const services = servicesSummary(job.items);
   const style = styleOf(box);
-  const facts = [
+  const spoken = [
     `${dayAndTime(span.start)} – ${end(span)}`,
     vehicle && vehicleWithPlate(vehicle),
     clientName,
-    servicesSummary(job.items),
+    services,
     STATUS_NAMES[job.status],
     isOverbooked && "Overbooked",
   ];
@@ -63,43 +64,47 @@ export const JobBlock = memo(function JobBlock({ box, isLifted, onOpen }: JobBlo
     <Pressable
       role="button"
       testID={`block-${job.id}`}
-      aria-label={facts.filter(Boolean).join(", ")}
+      aria-label={spoken.filter(Boolean).join(", ")}
       accessibilityActions={isScheduled ? MOVE_ACTIONS : undefined}
       onAccessibilityAction={() => onOpen(job.id, "time")}
       onPress={() => onOpen(job.id)}
-      className={cn(
-        "absolute overflow-hidden active:opacity-60",
-        SURFACES[job.status],
-        isSideways(style.width) ? "rounded" : "rounded-md",
-        hasEdge && (isSideways(style.width) ? "border-t-2" : "border-l-[3px]"),
-        isOverbooked && "border-bad",
-        isLifted && "opacity-30 active:opacity-30",
-      )}
+      className={cn("absolute rounded-md bg-card", isLifted ? "opacity-30" : "active:opacity-60")}
       style={style}
     >
-      <BlockFace
-        job={job}
-        width={style.width}
-        height={style.height}
-        mark={isOverbooked ? OVERBOOKED : isScheduled ? undefined : STATUS_LOOK[job.status]}
-      />
+      {/* A line that large text pushes past the bottom wraps out of sight, instead of being cut in half. */}
+      <View
+        className={cn(
+          "flex-1 overflow-hidden",
+          SURFACES[job.status],
+          isSideways(style.width) ? "items-center rounded-[3px]" : "flex-wrap rounded-md",
+          isInWorkshop(job.status) && (isSideways(style.width) ? "border-t-2" : "border-l-[3px]"),
+          isOverbooked && "border-bad",
+        )}
+      >
+        <BlockFace
+          facts={{ vehicle, clientName, services, times: times(span) }}
+          width={style.width}
+          height={style.height}
+          mark={isOverbooked ? OVERBOOKED : isScheduled ? undefined : STATUS_LOOK[job.status]}
+        />
+      </View>
     </Pressable>
   );
 });
 
 /** Stands for the jobs that the column has no lanes for. */
-export function CountBlock({ box, onPress }: { box: Box & { jobs: Appointment[] }; onPress: () => void }) {
+export function CountBlock({ box, onPress }: { box: Count; onPress: () => void }) {
   const count = box.jobs.length;
   return (
     <Pressable
       role="button"
       aria-label={`${counted(count, "more job")} from ${formatClock(box.start)}`}
       onPress={onPress}
-      className="absolute items-center overflow-hidden rounded bg-muted/20 active:opacity-60"
+      className="absolute items-center overflow-hidden rounded-[3px] bg-muted/20 active:opacity-60"
       style={styleOf(box)}
     >
       <Text variant="tiny" allowFontScaling={false} className="text-[10px] leading-[15px] tracking-tighter">
-        {box.width > (count > 9 ? 21 : 14) ? `+${count}` : count}
+        {box.width > (count > 9 ? 19 : 12.5) ? `+${count}` : count}
       </Text>
     </Pressable>
   );

@@ -2,6 +2,7 @@ import { memo } from "react";
 import { View } from "react-native";
 
 import { STATUS_LOOK } from "@/components/booking/status-look";
+import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { TINTS } from "@/components/ui/tones";
 import { Touchable } from "@/components/ui/touchable";
@@ -37,7 +38,8 @@ export const MonthCell = memo(function MonthCell({ agenda, isToday, isChosen, is
       onPress={() => onChoose(agenda.day)}
     >
       <DayNumber agenda={agenda} isToday={isToday} />
-      <View className="mb-0.5 min-h-3.5 flex-row items-center gap-px">
+      <View className="mb-0.5 min-h-3.5 flex-row flex-wrap items-center justify-center gap-x-px">
+        {agenda.timeOff.length > 0 && <Icon name="beach-access" size={11} tone="caution" />}
         {statuses.map((status) => (
           <View key={status} className={cn("h-[5px] w-[5px] rounded-full", TINTS[STATUS_LOOK[status].tone].solid)} />
         ))}
@@ -47,7 +49,7 @@ export const MonthCell = memo(function MonthCell({ agenda, isToday, isChosen, is
           </Text>
         )}
       </View>
-      <LoadBar agenda={agenda} className="w-2/3" />
+      <LoadBar agenda={agenda} className={agenda.work.length > 0 ? "w-2/3" : "w-0"} />
     </Touchable>
   );
 });

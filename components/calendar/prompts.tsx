@@ -14,8 +14,8 @@ export function ServicesPrompt() {
   const hasServices = useCache(({ services }) => [...services.values()].some(({ active }) => active));
   if (hasServices) return null;
   return (
-    <Bar className="pb-2">
-      <View className="flex-row items-center gap-2 rounded-[14px] border border-brand/25 bg-brand/10 py-1.5 pl-3 pr-1.5">
+    <Bar className="pb-1.5">
+      <View className="flex-row items-center gap-2 rounded-[14px] border border-brand/25 bg-brand/10 py-1 pl-3 pr-1">
         <View className="flex-1">
           <Text variant="strong">Add your services first</Text>
           <Text variant="caption" tone="muted">

@@ -9,7 +9,7 @@ import { DayColumn, type ColumnActions } from "./day-column";
 import type { Move } from "./drag";
 import { AXIS_WIDTH, pointsOf } from "./geometry";
 import { GestureSurface } from "./gesture-surface";
-import { HourLines } from "./hour-lines";
+import { HourLabels, HourLines } from "./hours";
 import { DragReadout, LiftedBlock } from "./lifted-block";
 import { MoveSheet } from "./move-sheet";
 import { createScroller } from "./scroller";
@@ -17,7 +17,10 @@ import type { CalendarDay } from "./use-agendas";
 import { useDrag } from "./use-drag";
 
 /** Leaves the first hour's label whole. */
-const SCROLL_MARGIN = 12;
+const SCROLL_MARGIN = 10;
+
+/** Parts one day's blocks from the next day's. */
+const COLUMN_GAP = 2;
 
 const SURFACE = { height: pointsOf(DAY_MINUTES), paddingLeft: AXIS_WIDTH, flexDirection: "row" } as const;
 
@@ -36,7 +39,7 @@ interface TimeGridProps {
 export function TimeGrid({ agendas, today, columnWidth, topMinute, heading, actions, onSwipe }: TimeGridProps) {
   const business = useBusiness();
   const columns = useMemo(
-    () => agendas.map((agenda) => ({ agenda, layout: layOutDay(agenda, business.capacity, columnWidth - 1) })),
+    () => agendas.map((agenda) => ({ agenda, layout: layOutDay(agenda, business.capacity, columnWidth - COLUMN_GAP) })),
     [agendas, business.capacity, columnWidth],
   );
 
@@ -57,6 +60,7 @@ export function TimeGrid({ agendas, today, columnWidth, topMinute, heading, acti
       <ScrollView {...scroller.props} role="group" aria-label="Hours" tabIndex={0} showsVerticalScrollIndicator={false}>
         <GestureSurface onSwipe={onSwipe} drags={drags} style={SURFACE}>
           <HourLines />
+          <HourLabels showsNow={agendas.some(({ day }) => day === today)} />
           {columns.map((column, index) => (
             <DayColumn
               // The columns stay mounted from day to day and from week to week.

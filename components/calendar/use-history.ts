@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 
+import { LIMITS } from "@/core/limits";
 import type { Status } from "@/core/records";
 import { useLoad } from "@/hooks/use-loaded";
 import { useCache } from "@/lib/cache/store";
@@ -44,7 +45,7 @@ export function useHistory({ status, search }: ListFilter, wantsMore: (heldFrom:
     const page = await loadAppointmentPage({
       to,
       status,
-      q: search || undefined,
+      q: search.slice(0, LIMITS.text) || undefined,
       order: "desc",
       limit: PAGE_SIZE,
       cursor,

@@ -27,7 +27,7 @@ export function WeekHeading({ agendas, today, columnWidth, onDay }: WeekHeadingP
           // The headings stay mounted from week to week.
           key={index}
           aria-label={`${formatDay(agenda.day, "long")}, ${loadWords(agenda)}`}
-          className="flex-1 items-center gap-0.5 py-1.5"
+          className="flex-1 items-center gap-px pb-1.5 pt-0.5"
           onPress={() => onDay(agenda.day)}
         >
           <Text variant="tiny" tone={agenda.day === today ? "brand" : "muted"} maxFontSizeMultiplier={1.3}>
