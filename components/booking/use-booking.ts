@@ -87,7 +87,7 @@ export function useBooking({ stored, isGone = false, seed, firstStep }: BookingO
 
   function refuse(at: BookingStep, message = ""): undefined {
     setStep(at);
-    showProblem(message);
+    showProblem(message, "top");
   }
 
   const saveAndLeave = (bookAnyway: boolean) =>

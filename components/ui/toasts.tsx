@@ -1,9 +1,10 @@
+import { useEffect } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 
 import { cn } from "@/lib/cn";
-import type { ToastAction } from "@/lib/toast";
+import { handOverToasts, type ToastAction } from "@/lib/toast";
 import { Icon } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
@@ -20,7 +21,7 @@ function Message({ type, text1, isVisible, hide, props }: ToastConfigParams<{ ac
       role="alert"
       className={cn(
         "mx-gutter min-h-12 max-w-[520px] flex-row items-center gap-2.5 rounded-[14px] bg-toast pl-4",
-        !action && "pr-4",
+        !action && "pointer-events-none pr-4",
       )}
     >
       <Icon name={type === "problem" ? "error-outline" : "check-circle"} tone="onDark" />
@@ -52,5 +53,6 @@ const CONFIG: ToastConfig = {
 /** Toasts show in the host that was mounted last, so each sheet has one. There they stay off its fields. */
 export function ToastHost({ position = "bottom" }: { position?: "top" | "bottom" }) {
   const { top, bottom } = useSafeAreaInsets();
+  useEffect(handOverToasts, []);
   return <Toast config={CONFIG} position={position} topOffset={top + 8} bottomOffset={bottom + BOTTOM_OFFSET} />;
 }
