@@ -11,6 +11,12 @@ const channels = (hex) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 
 const variablesOf = (scheme) =>
   Object.fromEntries(Object.entries(colours).map(([name, shades]) => [`--${name}`, channels(shades[scheme])]));
 
+const inPixels = (scale) => mapValues(scale, (size) => (size.endsWith("rem") ? `${parseFloat(size) * 16}px` : size));
+
+// A browser's large text acts like a phone's: only the text grows, and no further than its `maxFontSizeMultiplier`.
+const textLength = (points) =>
+  process.env.NATIVEWIND_OS === "web" ? `min(${points / 16}rem, ${points}px * var(--text-cap, 2))` : `${points}px`;
+
 /** @type {import("tailwindcss").Config} */
 module.exports = {
   content: ["./{app,components}/**/*.{ts,tsx}"],
@@ -20,12 +26,9 @@ module.exports = {
       transparent: "transparent",
       ...mapValues(colours, (_, name) => `rgb(var(--${name}) / <alpha-value>)`),
     },
-    // Text is in rem and spacing in px, so a browser's large text acts like a phone's: only the text grows.
-    fontSize: mapValues(typeScale, ([size, lineHeight]) => [`${size / 16}rem`, `${lineHeight / 16}rem`]),
-    spacing: {
-      ...mapValues(defaultTheme.spacing, (size) => (size.endsWith("rem") ? `${parseFloat(size) * 16}px` : size)),
-      gutter: "18px",
-    },
+    fontSize: mapValues(typeScale, (lengths) => lengths.map(textLength)),
+    spacing: { ...inPixels(defaultTheme.spacing), gutter: "18px" },
+    borderRadius: inPixels(defaultTheme.borderRadius),
     extend: { fontFamily: mapValues(fonts, (family) => [family, "system-ui", "sans-serif"]) },
   },
   plugins: [

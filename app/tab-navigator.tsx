@@ -47,7 +47,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             >
               <Icon name={ICONS[name as keyof TabParams]} size={22} tone={tone} />
               {/* The labels keep their size, as the system's own tab bars do: five of them have no room to grow. */}
-              <Text variant="tiny" tone={tone} allowFontScaling={false} className="text-[11px] leading-[14px]">
+              <Text variant="tiny" tone={tone} maxFontSizeMultiplier={1}>
                 {name}
               </Text>
             </Touchable>

@@ -1,6 +1,7 @@
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from "react-native";
 
 import { cn } from "@/lib/cn";
+import { textCap } from "./text-cap";
 import { INKS, type Tone } from "./tones";
 
 const VARIANTS = {
@@ -28,11 +29,12 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = "body", tone = "ink", figures, className, style, ...props }: TextProps) {
+  const cap = textCap(props.maxFontSizeMultiplier);
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       className={cn(VARIANTS[variant], INKS[tone].text, className)}
-      style={figures ? [TABULAR, style] : style}
+      style={figures || cap ? [figures && TABULAR, cap, style] : style}
       {...props}
     />
   );
