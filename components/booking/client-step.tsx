@@ -61,7 +61,7 @@ function ClientSearch({ onPick }: { onPick: (client: Client, search: string, isN
     <>
       <SearchBar
         label="Search clients"
-        placeholder="Name, phone or plate"
+        placeholder="Name, phone, plate"
         addLabel="New client"
         value={search}
         onChange={setSearch}

@@ -23,20 +23,27 @@ export function EditorFooter({ booking }: { booking: Booking }) {
   const isReady = !nextStep || missingSteps(draft).length === 0;
   return (
     <Bar className="flex-row flex-wrap items-center justify-end gap-2 border-t border-line bg-card py-2.5 md:rounded-t-2xl">
-      <View className="min-w-[9rem] flex-1">
+      <View className="min-w-[8rem] flex-1">
         <Figures of={{ durationMin: totals.durationMin, priceMinor: totals.totalMinor }} large testID="totals" />
         <When booking={booking} />
       </View>
-      {nextStep && (
-        <Button label="Next" kind={isReady ? "outline" : "primary"} onPress={() => booking.setStep(nextStep)} />
-      )}
-      <Button
-        label="Save"
-        kind={isReady ? "primary" : "neutral"}
-        className={nextStep ? undefined : "px-10"}
-        busy={booking.isBusy}
-        onPress={booking.save}
-      />
+      <View className="flex-row gap-1.5">
+        {nextStep && (
+          <Button
+            label="Next"
+            kind={isReady ? "outline" : "primary"}
+            className="px-3.5"
+            onPress={() => booking.setStep(nextStep)}
+          />
+        )}
+        <Button
+          label="Save"
+          kind={isReady ? "primary" : "neutral"}
+          className={nextStep ? "px-3.5" : "px-10"}
+          busy={booking.isBusy}
+          onPress={booking.save}
+        />
+      </View>
     </Bar>
   );
 }

@@ -20,7 +20,7 @@ export function Editor({ firstDay, ...options }: BookingOptions & { firstDay?: D
     <Screen kind="stack">
       <StackHeader title={options.stored ? "Appointment" : "New appointment"} isForm>
         {canMove && (
-          <Text variant="detail" tone="muted">
+          <Text variant="detail" tone="muted" maxFontSizeMultiplier={1.2}>
             Step {STEPS.indexOf(step) + 1}/{STEPS.length}
           </Text>
         )}

@@ -40,8 +40,12 @@ export function StepBar({ booking }: { booking: Booking }) {
                 )}
               />
               <View className="flex-row items-center justify-center gap-0.5">
-                {isDone && <Icon name={hasClash ? "warning" : "check"} size={14} tone={tone} />}
-                <Text variant="label" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3} className="shrink">
+                {isDone && (
+                  <View className="hidden min-[360px]:flex">
+                    <Icon name={hasClash ? "warning" : "check"} size={14} tone={tone} />
+                  </View>
+                )}
+                <Text variant="label" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2} className="shrink">
                   {NAMES[step]}
                 </Text>
               </View>

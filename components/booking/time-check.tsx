@@ -3,6 +3,7 @@ import { useShallow } from "zustand/react/shallow";
 
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
+import { Text } from "@/components/ui/text";
 import { nearestFits } from "@/core/availability";
 import { findClash, type Clash } from "@/core/clashes";
 import { timeNotices, type TimeNotice } from "@/core/hours";
@@ -98,7 +99,14 @@ export function ClashNotice({ job, clash, onPick, onBookAnyway, busy }: ClashNot
     );
 
   return (
-    <Notice tone="bad" icon="warning" title={`Conflict: no bay is free ${minutes}`} text={obstacles}>
+    <Notice tone="bad" icon="warning" title={`Conflict: no bay is free ${minutes}`}>
+      <View className="-mt-1.5 pl-7">
+        {obstacles.map((obstacle, index) => (
+          <Text key={index} variant="detail" numberOfLines={1}>
+            {obstacle}
+          </Text>
+        ))}
+      </View>
       <View className="flex-row flex-wrap gap-2">
         {fit("Earlier", earlier)}
         {fit("Later", later)}

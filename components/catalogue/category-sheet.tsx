@@ -2,14 +2,13 @@ import { useState } from "react";
 import { z } from "zod";
 
 import { Button } from "@/components/ui/button";
-import { confirm } from "@/components/ui/dialog";
+import { DeleteButton } from "@/components/ui/delete-button";
 import { FormSheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import type { Category, Service } from "@/core/records";
 import { categorySchema } from "@/core/schemas/catalogue";
 import { counted } from "@/core/text";
-import { useAction } from "@/hooks/use-action";
 import { useForm, useTarget } from "@/hooks/use-form";
 import { deleteRecord, saveRecord, updateRecord } from "@/lib/api/writes";
 import { useCache } from "@/lib/cache/store";
@@ -23,19 +22,18 @@ export function CategorySheet({ category, onClose }: { category?: Category; onCl
   const target = useTarget(category);
   const services = useCache(selectSections).find((section) => section.category.id === target.id)?.services ?? [];
   const [isMoving, setMoving] = useState(false);
-  const { run, isBusy } = useAction();
 
   const isFree = (name: string) => (categoryNamed(name)?.id ?? target.id) === target.id;
   const schema = z.object({ name: categoryName.refine(isFree, "There is already a category with this name.") });
   const form = useForm(schema, { name: category?.name ?? "" });
   const save = () => form.submit((input) => saveRecord("categories", target, input).then(onClose));
 
-  async function remove({ id, name }: Category) {
-    if (services.length > 0) return setMoving(true);
-    if (!(await confirm({ title: `Delete ${name}?`, action: "Delete", destructive: true }))) return;
-    await deleteRecord("categories", id);
-    onClose();
-  }
+  const deleteButton = ({ id, name }: Category) =>
+    services.length > 0 ? (
+      <Button label="Delete" kind="danger" onPress={() => setMoving(true)} />
+    ) : (
+      <DeleteButton title={`Delete ${name}?`} onDelete={() => deleteRecord("categories", id).then(onClose)} />
+    );
 
   return (
     <FormSheet
@@ -43,9 +41,7 @@ export function CategorySheet({ category, onClose }: { category?: Category; onCl
       form={form}
       onSave={save}
       onClose={onClose}
-      secondAction={
-        category && <Button label="Delete" kind="danger" busy={isBusy} onPress={() => run(() => remove(category))} />
-      }
+      secondAction={category && deleteButton(category)}
     >
       <TextField label="Name" autoFocus={!category} onSubmitEditing={save} {...form.field("name")} />
       {category && isMoving && (

@@ -7,7 +7,7 @@ import { listOfNames } from "@/core/names";
 import type { Package } from "@/core/records";
 import { useCache } from "@/lib/cache/store";
 import { Figures } from "./figures";
-import { servicesOfPackage } from "./sections";
+import { servicesWithIds } from "./sections";
 
 interface PackageCardProps {
   bundle: Package;
@@ -18,7 +18,7 @@ interface PackageCardProps {
 
 export function PackageCard({ bundle, isPicked, onPress }: PackageCardProps) {
   const contents = useCache(({ services }) =>
-    listOfNames(servicesOfPackage(services, bundle.serviceIds).map(({ name }) => name)),
+    listOfNames(servicesWithIds(services, bundle.serviceIds).map(({ name }) => name)),
   );
   const choiceIcon: IconName = isPicked ? "check-circle" : "add-circle-outline";
   const isChoice = isPicked !== undefined;

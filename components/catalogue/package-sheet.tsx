@@ -1,9 +1,8 @@
 import { useState } from "react";
 import { View } from "react-native";
 
-import { Button } from "@/components/ui/button";
 import { Overline } from "@/components/ui/card";
-import { confirm } from "@/components/ui/dialog";
+import { DeleteButton } from "@/components/ui/delete-button";
 import { List } from "@/components/ui/list";
 import { FormSheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
@@ -13,12 +12,11 @@ import type { Package, Service } from "@/core/records";
 import { packageSchema } from "@/core/schemas/catalogue";
 import { counted } from "@/core/text";
 import { sumOf } from "@/core/totals";
-import { useAction } from "@/hooks/use-action";
 import { useForm, useTarget } from "@/hooks/use-form";
 import { deleteRecord, saveRecord } from "@/lib/api/writes";
 import { useCache } from "@/lib/cache/store";
 import { Figures } from "./figures";
-import { searchSections, selectSections, servicesOfPackage } from "./sections";
+import { searchSections, selectSections, servicesWithIds } from "./sections";
 import { ServiceChoice } from "./service-choice";
 
 export function PackageSheet({ bundle, onClose }: { bundle?: Package; onClose: () => void }) {
@@ -27,20 +25,12 @@ export function PackageSheet({ bundle, onClose }: { bundle?: Package; onClose: (
   const [search, setSearch] = useState("");
   const sections = searchSections(useCache(selectSections), search);
   const services = useCache((cache) => cache.services);
-  const { run, isBusy } = useAction();
 
-  const lines = servicesOfPackage(services, form.values.serviceIds).map(lineFor);
+  const lines = servicesWithIds(services, form.values.serviceIds).map(lineFor);
   const setCount = (service: Service, count: number) =>
     form.set({ serviceIds: withCount(lines, service, count).map(({ serviceId }) => serviceId) });
 
   const save = () => form.submit((input) => saveRecord("packages", target, input).then(onClose));
-
-  async function remove({ id, name }: Package) {
-    const message = "Its services stay in the catalogue, and appointments stay as they are.";
-    if (!(await confirm({ title: `Delete ${name}?`, message, action: "Delete", destructive: true }))) return;
-    await deleteRecord("packages", id);
-    onClose();
-  }
 
   // What the package held on opening stands first, so that it needn't be hunted down in a long catalogue.
   const held = new Set(target.opened?.serviceIds);
@@ -65,7 +55,13 @@ export function PackageSheet({ bundle, onClose }: { bundle?: Package; onClose: (
       onSave={save}
       onClose={onClose}
       secondAction={
-        bundle && <Button label="Delete" kind="danger" busy={isBusy} onPress={() => run(() => remove(bundle))} />
+        bundle && (
+          <DeleteButton
+            title={`Delete ${bundle.name}?`}
+            message="Its services stay in the catalogue, and appointments stay as they are."
+            onDelete={() => deleteRecord("packages", bundle.id).then(onClose)}
+          />
+        )
       }
     >
       <TextField label="Name" placeholder="Such as Winter check" autoFocus={!bundle} {...form.field("name")} />

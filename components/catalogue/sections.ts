@@ -40,5 +40,5 @@ export function searchSections(sections: CatalogueSection[], search: string): Ca
     .filter(({ services }) => services.length > 0);
 }
 
-export const servicesOfPackage = (services: ById<Service>, serviceIds: readonly string[]): Service[] =>
+export const servicesWithIds = (services: ById<Service>, serviceIds: readonly string[]): Service[] =>
   serviceIds.flatMap((id) => services.get(id) ?? []);

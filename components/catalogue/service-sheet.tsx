@@ -7,7 +7,6 @@ import { FormSheet } from "@/components/ui/sheet";
 import { TextField } from "@/components/ui/text-field";
 import type { Service } from "@/core/records";
 import { categorySchema, serviceSchema } from "@/core/schemas/catalogue";
-import { useAction } from "@/hooks/use-action";
 import { useFormats } from "@/hooks/use-business";
 import { useForm } from "@/hooks/use-form";
 import { saveRecord } from "@/lib/api/writes";
@@ -15,7 +14,7 @@ import { useCache } from "@/lib/cache/store";
 import { newId } from "@/lib/ids";
 import { showToast } from "@/lib/toast";
 import { CategoryField, ensureCategory } from "./category-field";
-import { announceDeletion, deleteService } from "./delete-service";
+import { DeleteServiceButton } from "./delete-service-button";
 import { DurationField } from "./duration-field";
 import { pricedSchema, pricedValues } from "./priced-form";
 
@@ -34,7 +33,6 @@ export function ServiceSheet({ service, preset, onSaved, onClose }: ServiceSheet
   const { money } = useFormats();
   const categories = useCache((cache) => cache.categories);
   const [target, setTarget] = useState(() => targetFor(service));
-  const deletion = useAction();
   const { opened } = target;
 
   const schema = pricedSchema(money).extend({ name: serviceSchema.shape.name, category: categorySchema.shape.name });
@@ -63,12 +61,6 @@ export function ServiceSheet({ service, preset, onSaved, onClose }: ServiceSheet
     setTarget(targetFor());
     form.set({ name: `${form.values.name} copy` });
     form.focus("name");
-  }
-
-  async function remove(removed: Service) {
-    if (!(await deleteService(removed))) return;
-    onClose();
-    announceDeletion(removed);
   }
 
   const isRestoring = opened?.active === false;
@@ -100,14 +92,7 @@ export function ServiceSheet({ service, preset, onSaved, onClose }: ServiceSheet
       {opened?.active && (
         <View className="flex-row flex-wrap gap-2">
           <Button label="Duplicate" kind="neutral" icon="content-copy" compact onPress={duplicate} />
-          <Button
-            label="Delete"
-            kind="danger"
-            icon="delete-outline"
-            compact
-            busy={deletion.isBusy}
-            onPress={() => deletion.run(() => remove(opened))}
-          />
+          <DeleteServiceButton service={opened} onDeleted={onClose} />
         </View>
       )}
     </FormSheet>

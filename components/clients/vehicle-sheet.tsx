@@ -1,9 +1,7 @@
-import { Button } from "@/components/ui/button";
-import { confirm } from "@/components/ui/dialog";
+import { DeleteButton } from "@/components/ui/delete-button";
 import { FormSheet } from "@/components/ui/sheet";
 import { vehicleWithPlate } from "@/core/names";
 import type { Vehicle } from "@/core/records";
-import { useAction } from "@/hooks/use-action";
 import { useForm, useTarget } from "@/hooks/use-form";
 import { deleteRecord, saveRecord } from "@/lib/api/writes";
 import { VehicleFields, vehicleFormSchema, vehicleValuesOf } from "./vehicle-fields";
@@ -18,7 +16,6 @@ interface VehicleSheetProps {
 export function VehicleSheet({ clientId, vehicle, onSaved, onClose }: VehicleSheetProps) {
   const target = useTarget(vehicle);
   const form = useForm(vehicleFormSchema, vehicleValuesOf(vehicle));
-  const { run, isBusy } = useAction();
 
   const save = () =>
     form.submit(async (fields) => {
@@ -27,14 +24,6 @@ export function VehicleSheet({ clientId, vehicle, onSaved, onClose }: VehicleShe
       onSaved?.(saved);
     });
 
-  async function remove(removed: Vehicle) {
-    const title = `Remove ${vehicleWithPlate(removed)}?`;
-    const message = "Appointments that already have it keep showing it.";
-    if (!(await confirm({ title, message, action: "Remove", destructive: true }))) return;
-    await deleteRecord("vehicles", removed.id);
-    onClose();
-  }
-
   return (
     <FormSheet
       title={vehicle ? "Edit vehicle" : "New vehicle"}
@@ -42,7 +31,14 @@ export function VehicleSheet({ clientId, vehicle, onSaved, onClose }: VehicleShe
       onSave={save}
       onClose={onClose}
       secondAction={
-        vehicle && <Button label="Remove" kind="danger" busy={isBusy} onPress={() => run(() => remove(vehicle))} />
+        vehicle && (
+          <DeleteButton
+            label="Remove"
+            title={`Remove ${vehicleWithPlate(vehicle)}?`}
+            message="Appointments that already have it keep showing it."
+            onDelete={() => deleteRecord("vehicles", vehicle.id).then(onClose)}
+          />
+        )
       }
     >
       <VehicleFields form={form} autoFocus={!vehicle} />

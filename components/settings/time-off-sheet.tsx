@@ -1,7 +1,6 @@
 import { z } from "zod";
 
-import { Button } from "@/components/ui/button";
-import { confirm } from "@/components/ui/dialog";
+import { DeleteButton } from "@/components/ui/delete-button";
 import { Notice } from "@/components/ui/notice";
 import { FormSheet } from "@/components/ui/sheet";
 import { TextField } from "@/components/ui/text-field";
@@ -14,7 +13,6 @@ import { overlaps, spanOfTimeOff } from "@/core/spans";
 import { counted } from "@/core/text";
 import { readWallTime, wallTimeAt, wholeDaysOf } from "@/core/wall-time";
 import { spanOfDays } from "@/core/zones";
-import { useAction } from "@/hooks/use-action";
 import { useBusiness } from "@/hooks/use-business";
 import { useForm, useTarget } from "@/hooks/use-form";
 import { useToday } from "@/hooks/use-now";
@@ -61,16 +59,9 @@ export function TimeOffSheet({ timeOff, onClose }: { timeOff?: TimeOff; onClose:
   const target = useTarget(timeOff);
   const form = useForm(schemaIn(timeZone), valuesOf(timeOff, useToday(), timeZone));
   const { values, errors, set } = form;
-  const { run, isBusy } = useAction();
 
   const { span } = readSpan(values, timeZone);
   const jobsInside = useCache(selectBusy).filter((busy) => span && !busy.allBays && overlaps(busy, span)).length;
-
-  async function remove({ id, label }: TimeOff) {
-    if (!(await confirm({ title: `Remove ${label}?`, action: "Remove", destructive: true }))) return;
-    await deleteRecord("time-off", id);
-    onClose();
-  }
 
   return (
     <FormSheet
@@ -79,7 +70,13 @@ export function TimeOffSheet({ timeOff, onClose }: { timeOff?: TimeOff; onClose:
       onSave={() => form.submit((input) => saveRecord("time-off", target, input).then(onClose))}
       onClose={onClose}
       secondAction={
-        timeOff && <Button label="Remove" kind="danger" busy={isBusy} onPress={() => run(() => remove(timeOff))} />
+        timeOff && (
+          <DeleteButton
+            label="Remove"
+            title={`Remove ${timeOff.label}?`}
+            onDelete={() => deleteRecord("time-off", timeOff.id).then(onClose)}
+          />
+        )
       }
     >
       <TextField label="Label" placeholder="Such as Holiday or Course" autoFocus={!timeOff} {...form.field("label")} />

@@ -15,7 +15,7 @@ const KINDS = {
   plain: { surface: "border-transparent", tone: "brand" },
 } as const;
 
-interface ButtonProps extends Omit<TouchableProps, "children"> {
+export interface ButtonProps extends Omit<TouchableProps, "children"> {
   label: string;
   kind?: keyof typeof KINDS;
   icon?: IconName;
