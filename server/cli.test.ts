@@ -5,7 +5,8 @@ import { describe, expect, test } from "vitest";
 
 import { databaseFile } from "./database/open";
 import { apiAt, newGarage } from "./testing/api";
-import { aFolder, aProcess, aServer, at, runCommand } from "./testing/fixtures";
+import { aFolder, aProcess, aServer, runCommand } from "./testing/fixtures";
+import { at } from "./testing/times";
 
 const failure = (cause) => ({ code: 1, stdout: "", stderr: expect.stringMatching(new RegExp(`^.*${cause}.*\n$`)) });
 const modeOf = (path) => statSync(path).mode & 0o777;

@@ -9,10 +9,11 @@ import { DAY, HOUR } from "@/core/dates";
 
 import { databaseFile } from "./database/open";
 import { apiAt, newGarage } from "./testing/api";
-import { aFolder, aProcess, aServer, at, NOW, refusal } from "./testing/fixtures";
+import { aFolder, aProcess, aServer, refusal } from "./testing/fixtures";
 import { seededRandom } from "./testing/random";
 import { anSmtpServer } from "./testing/smtp";
 import { MAIL_ON } from "./testing/test-server";
+import { at, NOW } from "./testing/times";
 
 const isDown = (url) =>
   fetch(`${url}/health`).then(

@@ -3,9 +3,10 @@ import { expect, test } from "vitest";
 import { HOUR, MINUTE } from "@/core/dates";
 
 import { apiAt, newGarage } from "./testing/api";
-import { aFolder, aProcess, at } from "./testing/fixtures";
+import { aFolder, aProcess } from "./testing/fixtures";
 import { anSmtpServer } from "./testing/smtp";
 import { MAIL_ON } from "./testing/test-server";
+import { at } from "./testing/times";
 
 const times = (count, work) => Promise.all(Array.from({ length: count }, (_, index) => work(index)));
 const countOf = (answers, status) => answers.filter((answer) => answer.status === status).length;

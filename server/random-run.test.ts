@@ -2,8 +2,9 @@ import { expect, test } from "vitest";
 
 import { MINUTE } from "@/core/dates";
 
-import { aServer, NOW } from "./testing/fixtures";
+import { aServer } from "./testing/fixtures";
 import { seededRandom } from "./testing/random";
+import { NOW } from "./testing/times";
 
 const BAYS = 2;
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);

@@ -3,7 +3,8 @@ import { describe, expect, test } from "vitest";
 import { DAY } from "@/core/dates";
 
 import { apiAt, BUSINESS, PASSWORD } from "../testing/api";
-import { aServer, NOW, refusal } from "../testing/fixtures";
+import { aServer, refusal } from "../testing/fixtures";
+import { NOW } from "../testing/times";
 
 const ANA = { email: "ana@example.com", password: PASSWORD };
 

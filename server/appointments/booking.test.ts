@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 
-import { aGarage, at, refusal } from "../testing/fixtures";
+import { aGarage, refusal } from "../testing/fixtures";
+import { at } from "../testing/times";
 
 const tryBooking = (garage, start, more?) => garage.send("POST", "/appointments", garage.booking(start, more));
 const lasting = (garage, durationMin) => ({ items: [{ serviceId: garage.oil.id, durationMin }] });

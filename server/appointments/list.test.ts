@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 
-import { aGarage, at, idsOf } from "../testing/fixtures";
+import { aGarage, idsOf } from "../testing/fixtures";
+import { at } from "../testing/times";
 
 const listed = async (garage, query) => idsOf((await garage.get(`/appointments?${new URLSearchParams(query)}`)).items);
 
@@ -58,3 +59,14 @@ test.each([{ order: "asc" }, { order: "desc" }, { order: "desc", q: "ana", from:
     expect(pages).toEqual([all.slice(0, 2), all.slice(2, 4), all.slice(4, 6)]);
   },
 );
+
+test("a search that matches very many clients gives the same kind of answer as one that matches few", async () => {
+  const garage = await aGarage();
+  const anas = await garage.book(at("08:00"));
+  await garage.book(at("09:00"), { vehicleId: null, clientId: (await garage.post("/clients", { name: "Ben" })).id });
+  await garage.book(at("10:00"), { vehicleId: null });
+  expect(await listed(garage, { q: "ab12" })).toEqual([anas.id]);
+
+  for (let count = 0; count < 101; count++) await garage.post("/clients", { name: "AB12 Haulage" });
+  expect(await listed(garage, { q: "ab12" })).toEqual([anas.id]);
+});

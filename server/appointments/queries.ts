@@ -1,15 +1,13 @@
-import { and, eq, getTableColumns, gt, gte, lt, ne, or, sql, type SQL } from "drizzle-orm";
+import { and, eq, getTableColumns, gt, gte, lt, ne, sql, type SQL } from "drizzle-orm";
 
 import { MINUTE } from "@/core/dates";
 import { LONGEST_JOB_MIN } from "@/core/limits";
 import type { Appointment, Line } from "@/core/records";
-import type { AppointmentQuery } from "@/core/schemas/queries";
-import { fold } from "@/core/search";
 import { spanOfJob, type Span } from "@/core/spans";
 
 import { isoOf, type Shop } from "../context";
 import { given, givenRow, inBusiness, prepared } from "../database/prepared";
-import { appointmentItems, appointments, clients, vehicles } from "../database/schema";
+import { appointmentItems, appointments } from "../database/schema";
 import { storeOf } from "../database/store";
 
 const { end: endColumn, ...appointmentFields } = getTableColumns(appointments);
@@ -30,27 +28,6 @@ const earliestStartFor = (instant: number) => isoOf(instant - LONGEST_JOB_MIN * 
 
 export const endingAfter = (instant: string): SQL | undefined =>
   and(gt(appointments.start, earliestStartFor(Date.parse(instant))), gt(endColumn, instant));
-
-function matching({ business }: Shop, search: string): SQL | undefined {
-  const folded = fold(search);
-  if (folded === "") return undefined;
-  const idsIn = (table: typeof clients | typeof vehicles) =>
-    sql`(select id from ${table} where business_id = ${business.id} and instr(search_key, ${folded}))`;
-  return or(sql`${appointments.clientId} in ${idsIn(clients)}`, sql`${appointments.vehicleId} in ${idsIn(vehicles)}`);
-}
-
-export const listAppointments = (shop: Shop, { from, to, status, clientId, q, order, ...page }: AppointmentQuery) =>
-  appointmentStore.page(shop, page, {
-    where: and(
-      from ? endingAfter(from) : undefined,
-      to ? lt(appointments.start, to) : undefined,
-      status ? eq(appointments.status, status) : undefined,
-      clientId ? eq(appointments.clientId, clientId) : undefined,
-      q ? matching(shop, q) : undefined,
-    ),
-    sortBy: appointments.start,
-    order,
-  });
 
 const { id, start, durationMin, status } = appointments;
 

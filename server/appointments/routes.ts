@@ -5,7 +5,8 @@ import { clientStore } from "../clients/queries";
 import { resourceRoutes } from "../http/resource";
 import { book, changeBooking, repeatsBooking } from "./booking";
 import { checkReferences } from "./checks";
-import { appointmentStore, listAppointments } from "./queries";
+import { listAppointments } from "./list-query";
+import { appointmentStore } from "./queries";
 
 export const appointmentRoutes = resourceRoutes({
   path: "/appointments",

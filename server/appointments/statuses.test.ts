@@ -2,7 +2,8 @@ import { expect, test } from "vitest";
 
 import { STATUSES } from "@/core/statuses";
 
-import { aGarage, at, NOW, refusal } from "../testing/fixtures";
+import { aGarage, refusal } from "../testing/fixtures";
+import { at, NOW } from "../testing/times";
 
 const incomeOf = async (garage) => (await garage.get("/transactions")).items;
 const balanceOf = async (garage) => (await garage.get("/wallet?period=day&date=2030-07-01")).balanceMinor;

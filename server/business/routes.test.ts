@@ -1,7 +1,8 @@
 import { expect, test } from "vitest";
 
 import { BUSINESS } from "../testing/api";
-import { aGarage, aServer, at, NOW, refusal } from "../testing/fixtures";
+import { aGarage, aServer, refusal } from "../testing/fixtures";
+import { at, NOW } from "../testing/times";
 
 test("before the first PUT there is no business, and the other routes ask for it", async () => {
   const api = await (await aServer()).newAccount();

@@ -1,8 +1,9 @@
 import { expect, test, vi } from "vitest";
 
 import { apiAt } from "../testing/api";
-import { aGarage, aServer, at, idsOf, NOW } from "../testing/fixtures";
+import { aGarage, aServer, idsOf } from "../testing/fixtures";
 import { MAIL_ON } from "../testing/test-server";
+import { at, NOW } from "../testing/times";
 
 /** Gives a function that answers what has changed since it was last called. */
 async function follow(api) {

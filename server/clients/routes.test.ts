@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 
-import { aGarage, at, idsOf, refusal } from "../testing/fixtures";
+import { aGarage, idsOf, refusal } from "../testing/fixtures";
+import { at } from "../testing/times";
 
 test("lifetime spend is the sum of the completed appointments", async () => {
   const garage = await aGarage();

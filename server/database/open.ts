@@ -18,6 +18,8 @@ export function openDatabase(file: string) {
     migrate(sqlite);
     sqlite.pragma("journal_mode = WAL");
     sqlite.pragma("foreign_keys = ON");
+    // A statement that fires a trigger keeps a journal of its own, which need not survive a crash.
+    sqlite.pragma("temp_store = MEMORY");
     installTriggers(sqlite);
   } catch (error) {
     sqlite.close();

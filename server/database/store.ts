@@ -14,7 +14,7 @@ type OwnedTable = SQLiteTable & Record<"businessId" | "id", SQLiteColumn>;
 
 interface Listing {
   where?: SQL;
-  sortBy: SQLiteColumn;
+  sortBy: SQLiteColumn | SQL;
   order?: "asc" | "desc";
 }
 

@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 
-import { aGarage, at, idsOf, refusal } from "../testing/fixtures";
+import { aGarage, idsOf, refusal } from "../testing/fixtures";
 import { bodiesFor } from "../testing/routes";
+import { at } from "../testing/times";
 
 const EDITS = {
   "/categories": { name: "Edited" },

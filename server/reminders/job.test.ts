@@ -1,8 +1,9 @@
 import { describe, expect, test } from "vitest";
 
 import { businesses } from "../database/schema";
-import { aServer, at, idsOf, NOW } from "../testing/fixtures";
+import { aServer, idsOf } from "../testing/fixtures";
 import { MAIL_ON } from "../testing/test-server";
+import { at, NOW } from "../testing/times";
 
 const SOON = at("12:00", 1);
 

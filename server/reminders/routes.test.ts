@@ -1,7 +1,8 @@
 import { expect, test } from "vitest";
 
-import { aServer, at } from "../testing/fixtures";
+import { aServer } from "../testing/fixtures";
 import { MAIL_ON } from "../testing/test-server";
+import { at } from "../testing/times";
 
 async function aMailedLink(business?) {
   const server = await aServer({ env: MAIL_ON });

@@ -1,8 +1,9 @@
 import { expect, test } from "vitest";
 
-import { aServer, at, NOW } from "../testing/fixtures";
+import { aServer } from "../testing/fixtures";
 import { anSmtpServer, smtpReply } from "../testing/smtp";
 import { MAIL_ON } from "../testing/test-server";
+import { at, NOW } from "../testing/times";
 import { smtpMailer } from "./smtp-mailer";
 
 async function aDueReminder(business?) {

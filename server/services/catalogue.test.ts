@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
 
-import { aGarage, at, idsOf, refusal } from "../testing/fixtures";
+import { aGarage, idsOf, refusal } from "../testing/fixtures";
+import { at } from "../testing/times";
 
 const addPackage = (garage, ...services) => garage.post("/packages", { name: "Bundle", serviceIds: idsOf(services) });
 

@@ -1,4 +1,4 @@
-import { at, NOW } from "./fixtures";
+import { at, NOW } from "./times";
 
 /** Every route that the app has, read from Express itself so that the list can't go out of date. */
 export function routesOf(app) {
