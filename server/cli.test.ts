@@ -1,9 +1,10 @@
 import Sqlite from "better-sqlite3";
 import { readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
 import { describe, expect, test } from "vitest";
 
-import { databaseFile } from "./database/open";
+import { databaseFile, openOrCreateDatabase } from "./database/open";
 import { apiAt, newGarage } from "./testing/api";
 import { aFolder, aProcess, aServer, runCommand } from "./testing/fixtures";
 import { at } from "./testing/times";
@@ -15,6 +16,13 @@ async function aRunningShop() {
   const env = { DATA_DIR: join(aFolder(), "data") };
   const server = await aProcess(env);
   return { env, server, garage: await newGarage(server.url) };
+}
+
+/** Runs `work` while this process holds the database's write lock, for longer than a command takes to start. */
+async function whileAnotherWrites({ DATA_DIR }, work) {
+  const writer = new Sqlite(databaseFile(DATA_DIR)).exec("begin immediate");
+  const [result] = await Promise.all([work(), sleep(2000).then(() => writer.close())]);
+  return result;
 }
 
 describe("serving", () => {
@@ -35,6 +43,13 @@ describe("serving", () => {
     expect(await runCommand([], { DATA_DIR })).toEqual(failure("DATA_DIR.*not a database"));
   });
 
+  test("it waits for another process that is setting up the same new database", async () => {
+    const env = { DATA_DIR: aFolder() };
+    openOrCreateDatabase(env.DATA_DIR).$client.exec("pragma journal_mode = delete").close();
+    const { url } = await whileAnotherWrites(env, () => aProcess(env));
+    expect((await apiAt(url).send("GET", "/health")).status).toBe(200);
+  });
+
   test("an unknown command gets the usage", async () => {
     expect(await runCommand(["bakup", "x"], {})).toMatchObject({ code: 1, stderr: expect.stringContaining("Usage") });
   });
@@ -47,7 +62,7 @@ test.each(["backup", "restore", "set-password"])("%s creates no database", async
 });
 
 describe("backup and restore", () => {
-  test("a running server goes back to the backup, and its devices drop their caches", async () => {
+  test("a busy server goes back to the backup, and its devices drop their caches", async () => {
     const { env, garage } = await aRunningShop();
     const file = join(aFolder(), "monday.sqlite");
     const kept = await garage.book(at("08:00"));
@@ -57,7 +72,7 @@ describe("backup and restore", () => {
     const backup = readFileSync(file);
 
     await garage.book(at("09:00"));
-    const { code, stdout } = await runCommand(["restore", file], env);
+    const { code, stdout } = await whileAnotherWrites(env, () => runCommand(["restore", file], env));
     expect(code).toBe(0);
     expect(readFileSync(file).equals(backup)).toBe(true);
 

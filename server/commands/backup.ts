@@ -1,6 +1,7 @@
 import Sqlite from "better-sqlite3";
 import { existsSync, mkdtempSync, rmSync } from "node:fs";
 import { join } from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
 
 import { renewEpochs } from "../business/queries";
 import type { Settings } from "../config/settings";
@@ -40,6 +41,17 @@ function stage(backup: string, copy: string) {
   }
 }
 
+/** Replaces the pages in one transaction. Replacing the file would corrupt it under a running server. */
+async function overwrite(live: string, source: Sqlite.Database): Promise<void> {
+  for (let attempt = 0; attempt < 1000; attempt++) {
+    // While another process is writing, better-sqlite3 reports a finished copy of no pages.
+    const { totalPages } = await source.backup(live);
+    if (totalPages > 0) return;
+    await sleep(30);
+  }
+  throw new Error("The database stayed busy, so nothing was restored. Stop the server and try again.");
+}
+
 export async function restore({ dataDir }: Settings, backup: string): Promise<void> {
   const live = existingDatabaseFile(dataDir);
   const stagingDir = mkdtempSync(join(dataDir, "restoring-"));
@@ -47,8 +59,7 @@ export async function restore({ dataDir }: Settings, backup: string): Promise<vo
     const staged = stage(backup, join(stagingDir, "backup"));
     renewEpochs(staged);
     const replaced = withFile(live, (sqlite) => keepSafetyCopy(sqlite, "restore"));
-    // SQLite replaces the pages in one transaction. Replacing the file would corrupt it under a running server.
-    await staged.$client.backup(live);
+    await overwrite(live, staged.$client);
     staged.$client.close();
     console.log(`Restored ${backup}. What it replaced is in ${replaced}`);
   } finally {

@@ -26,6 +26,8 @@ export interface Settings {
 
 const count = (min: number, max: number) => z.string().transform(Number).pipe(wholeNumber(min, max));
 
+const INTERVAL_RULE = "Use a number of seconds above 0, up to 86400.";
+
 const environmentSchema = z.object({
   HOST: z.string().default("127.0.0.1"),
   PORT: count(0, 65_535).default(3000),
@@ -40,7 +42,7 @@ const environmentSchema = z.object({
     .url({ protocol: /^https?$/, error: "Use an address such as https://garage.example." })
     .transform((url) => url.replace(/\/+$/, ""))
     .optional(),
-  REMINDER_INTERVAL_SEC: count(1, 3600).default(60),
+  REMINDER_INTERVAL_SEC: z.coerce.number(INTERVAL_RULE).positive(INTERVAL_RULE).max(86_400, INTERVAL_RULE).default(60),
   RATE_LIMIT_PER_MIN: count(0, 1_000_000_000).default(3000),
   SIGNUP: z.enum(["open", "first"], "Use open or first.").optional(),
   TRUST_PROXY: count(0, 100).default(0),
@@ -55,8 +57,8 @@ function mailSettings({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Environment): MailSet
   return { smtpUrl: SMTP_URL, from: MAIL_FROM, publicUrl: PUBLIC_URL };
 }
 
-const othersCanReach = ({ HOST, PUBLIC_URL, TRUST_PROXY }: Environment) =>
-  !/^(localhost|127(\.\d+){3}|::1)$/.test(HOST) || PUBLIC_URL !== undefined || TRUST_PROXY > 0;
+const othersCanReach = ({ HOST, PUBLIC_URL }: Environment) =>
+  !/^(localhost|127(\.\d+){3}|::1)$/.test(HOST) || PUBLIC_URL !== undefined;
 
 /** A refusal names the variable but never its value, which may hold a password. A blank variable is unset. */
 export function readSettings(variables: Record<string, string | undefined>): Settings {

@@ -10,13 +10,24 @@ export type Database = ReturnType<typeof openDatabase>;
 
 export const databaseFile = (dataDir: string): string => join(dataDir, "scheduler.sqlite");
 
+/** The switch ignores the busy timeout, so two processes that start at once on a new file can collide in it. */
+function switchToWal(sqlite: Sqlite.Database, triesLeft = 10): void {
+  try {
+    sqlite.pragma("journal_mode = WAL");
+  } catch (error) {
+    if ((error as { code?: string }).code !== "SQLITE_BUSY" || triesLeft === 0) throw error;
+    sqlite.exec("begin immediate; rollback"); // Waits for the other process.
+    switchToWal(sqlite, triesLeft - 1);
+  }
+}
+
 /** Opens a database that exists, or `:memory:`, and brings it to this release's format. */
 export function openDatabase(file: string) {
   const sqlite = new Sqlite(file, { fileMustExist: true, timeout: 10_000 });
   try {
     sqlite.pragma("synchronous = FULL");
     migrate(sqlite);
-    sqlite.pragma("journal_mode = WAL");
+    switchToWal(sqlite);
     sqlite.pragma("foreign_keys = ON");
     // A statement that fires a trigger keeps a journal of its own, which need not survive a crash.
     sqlite.pragma("temp_store = MEMORY");
