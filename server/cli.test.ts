@@ -97,7 +97,8 @@ describe("backup and restore", () => {
     const whole = readFileSync(file);
     const fromNewerRelease = Buffer.from(whole);
     fromNewerRelease.writeUInt32BE(999, 60); // Where an SQLite file keeps its `user_version`.
-    for (const content of ["", "text", whole.subarray(0, whole.length / 2), fromNewerRelease]) {
+    const withFlippedByte = Buffer.from(whole).fill("!", whole.indexOf(garage.email), whole.indexOf(garage.email) + 1);
+    for (const content of ["", "text", whole.subarray(0, whole.length / 2), withFlippedByte, fromNewerRelease]) {
       writeFileSync(file, content);
       expect(await runCommand(["restore", file], env)).toEqual(failure("Can't restore"));
     }

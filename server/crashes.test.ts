@@ -105,6 +105,7 @@ test("SIGTERM finishes the request in hand", async () => {
 
   const exitCode = server.stop("SIGTERM");
   await expect.poll(() => isDown(server.url), { timeout: 30_000 }).toBe(true);
+  await sleep(300); // A slow client.
   inHand.end(JSON.stringify({ name: "Just in time" }));
 
   expect(await json((await answered)[0])).toMatchObject({ name: "Just in time" });

@@ -97,6 +97,33 @@ test("choosing the id of another account's record makes a record of one's own", 
   expectTheirsUntouched();
 });
 
+test("records with the same ids in two businesses have nothing to do with each other", async () => {
+  const server = await aServer({ env: MAIL_ON });
+  const theirs = await aFullGarage(server);
+  const { "/appointments": theirJob, "/time-off": theirTimeOff } = theirs.records;
+  const mine = await server.newBusiness();
+  const { cursor } = await mine.get("/changes");
+  expect((await mine.put("/business", { name: "Mine" })).name).toBe("Mine");
+  expect((await mine.get(`/changes?since=${cursor}`)).deleted).toEqual({});
+
+  await mine.post("/categories", theirs.category);
+  await mine.post("/services", { ...theirs.oil, priceMinor: 1 });
+  expect((await mine.post("/packages", theirs.records["/packages"])).priceMinor).toBe(1);
+  await mine.delete(`/services/${theirs.oil.id}`);
+  expect((await mine.get("/services")).items).toEqual([]);
+
+  await mine.post("/services", theirs.oil);
+  await mine.post("/clients", { id: theirs.client.id, name: "Zoë" });
+  for (const { start } of [theirJob, theirTimeOff]) {
+    expect((await mine.send("POST", "/appointments", theirs.booking(start, { vehicleId: null }))).status).toBe(201);
+  }
+  expect((await mine.get("/appointments?q=zoe")).items).toHaveLength(2);
+  expect((await mine.get("/appointments?q=diaz")).items).toEqual([]);
+
+  await server.runReminders();
+  expect(server.sent.map(({ to, subject }) => [to, subject.includes("Mine")])).toEqual([["ana@example.com", false]]);
+});
+
 test("a deleted account leaves no row, and takes no other's", async () => {
   const { server, theirRows, mine } = await twoGarages();
   await server.runReminders();

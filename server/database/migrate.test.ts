@@ -91,8 +91,10 @@ test("a database from a newer release is refused, and left as it is", () => {
 });
 
 // No test can cut the power, so this one holds the settings that make a commit survive it.
-test("every commit is synced to disk", () => {
-  const sqlite = openOrCreateDatabase(aFolder()).$client;
+test("every commit is synced to disk, also after a restart", () => {
+  const dataDir = aFolder();
+  openOrCreateDatabase(dataDir).$client.close();
+  const sqlite = openOrCreateDatabase(dataDir).$client;
   const settings = ["journal_mode", "synchronous"].map((name) => sqlite.pragma(name, { simple: true }));
   sqlite.close();
   expect(settings).toEqual(["wal", 2]);
