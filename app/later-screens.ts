@@ -1,7 +1,9 @@
 /** Every screen but the calendar. In a browser they form one script, which loads after the first screen is drawn. */
 
 export { AppointmentScreen } from "./screens/appointment";
+export { ClientScreen } from "./screens/client";
 export { FirstLoadScreen } from "./screens/first-load";
+export { ImportContactsScreen } from "./screens/import-contacts";
 export { NewAppointmentScreen } from "./screens/new-appointment";
 export { SettingsScreen } from "./screens/settings";
 export { SetupScreen } from "./screens/setup";

@@ -14,6 +14,8 @@ const Stack = createNativeStackNavigator<StackParams>();
 const SettingsScreen = deferred("SettingsScreen");
 const NewAppointmentScreen = deferred("NewAppointmentScreen");
 const AppointmentScreen = deferred("AppointmentScreen");
+const ClientScreen = deferred("ClientScreen");
+const ImportContactsScreen = deferred("ImportContactsScreen");
 
 export function Navigation() {
   const { scheme, brand, page, card, ink, line } = usePalette();
@@ -29,6 +31,8 @@ export function Navigation() {
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="NewAppointment" component={NewAppointmentScreen} options={{ title: "New appointment" }} />
         <Stack.Screen name="Appointment" component={AppointmentScreen} getId={({ params }) => params.id} />
+        <Stack.Screen name="Client" component={ClientScreen} getId={({ params }) => params.id} />
+        <Stack.Screen name="ImportContacts" component={ImportContactsScreen} options={{ title: "Import contacts" }} />
       </Stack.Navigator>
     </NavigationContainer>
   );

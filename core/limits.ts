@@ -1,6 +1,9 @@
 export const LIMITS = {
   amountMinor: 10 ** 11,
   lines: 50,
+  clientName: 80,
+  /** Clients in one request of an import. At their longest they still fit the body limit. */
+  importBatch: 250,
   note: 2000,
   text: 254,
   firstYear: 2000,

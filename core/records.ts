@@ -64,6 +64,11 @@ export interface ClientWithSpend extends Client {
   lifetimeSpendMinor: number;
 }
 
+export interface ImportResult {
+  /** How many of the clients sent were not there yet. */
+  imported: number;
+}
+
 export interface Vehicle {
   id: string;
   clientId: string;

@@ -48,3 +48,11 @@ export function clockChangeIn(span: Span, timeZone: string): { at: number; minut
   const at = zone.untils.find((until) => until >= span.start) ?? Infinity;
   return at < span.end ? { at, minutes: zone.utcOffset(at - 1) - zone.utcOffset(at) } : null;
 }
+
+/** The same time of day on `day`, or the very same instant if it is on that day already. */
+export function movedToDay(instant: number, day: Day, timeZone: string): number {
+  if (dayAt(instant, timeZone) === day) return instant;
+  const moved = instantAt(day, minuteAt(instant, timeZone), timeZone);
+  // Where clocks skip the day's last hour, a time in it would slide into the next day.
+  return Math.min(moved, spanOfDays(day, 1, timeZone).end - MINUTE);
+}

@@ -49,11 +49,12 @@ export function useAppointment(id: string | undefined) {
 /**
  * The server's last answer to a question, asked again after every write while the screen is in view.
  * `key` must say all that `ask` depends on, and `ask` must call `get` rather than a loader of the cache.
+ * A new `extent` asks for more of the same answer, which stays in view meanwhile.
  */
-export function useAnswer<Answer>(key: string, ask: () => Promise<Answer>) {
+export function useAnswer<Answer>(key: string, ask: () => Promise<Answer>, extent = 0) {
   const isFocused = useIsFocused();
   const cursor = useCache((cache) => (isFocused ? cache.cursor : null));
   const answer = useCache(({ answers }) => answers.get(key)) as Answer | undefined;
-  const error = useLoad(cursor && `${key} at ${cursor}`, () => loadAnswer(key, ask));
+  const error = useLoad(cursor && `${extent} of ${key} at ${cursor}`, () => loadAnswer(key, ask));
   return { answer, error };
 }

@@ -1,6 +1,6 @@
 import moment from "moment";
 
-import { addDays, clockOfMinute, daysBetween, utcMidnight, type Day } from "@/core/dates";
+import { addDays, clockOfMinute, daysBetween, startOfPeriod, utcMidnight, type Day, type Period } from "@/core/dates";
 import { moneyFor, type Money } from "@/core/money";
 import type { Span } from "@/core/spans";
 import { dayAt, minuteAt } from "@/core/zones";
@@ -31,6 +31,17 @@ export function formatDayFrom(today: Day, day: Day): string {
 export function formatDayInFull(today: Day, day: Day): string {
   const name = formatDayFrom(today, day);
   return Math.abs(daysBetween(today, day)) <= 1 ? `${name}, ${formatDay(day)}` : name;
+}
+
+/** The period that holds `day`: "Thu 7 Jan 2027", "4 – 10 Jan 2027", "January 2027", "2027". */
+export function formatPeriod(day: Day, period: Period): string {
+  if (period === "day") return formatDay(day, "withYear");
+  if (period === "month") return formatDay(day, "month");
+  if (period === "year") return day.slice(0, 4);
+  const monday = startOfPeriod(day, "week");
+  const sunday = addDays(monday, 6);
+  const from = monday.slice(0, 7) === sunday.slice(0, 7) ? Number(monday.slice(8)) : formatDay(monday, "dayAndMonth");
+  return `${from} – ${formatDay(sunday, "dayAndMonth")} ${sunday.slice(0, 4)}`;
 }
 
 /** Minutes after 00:00 in the device's habit: "14:30" or "2:30 PM". */

@@ -11,6 +11,7 @@ import { appointmentRoutes } from "./appointments/routes";
 import { businessRoutes } from "./business/routes";
 import { categoryRoutes } from "./categories/routes";
 import { changeRoutes } from "./changes/routes";
+import { clientImportRoutes } from "./clients/import";
 import { clientRoutes } from "./clients/routes";
 import { WEB_DIR } from "./config/paths";
 import type { Context } from "./context";
@@ -31,6 +32,7 @@ const SIGNED_IN_ROUTES = [
   changeRoutes,
   appointmentRoutes,
   clientRoutes,
+  clientImportRoutes,
   vehicleRoutes,
   categoryRoutes,
   serviceRoutes,

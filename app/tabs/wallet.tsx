@@ -1,10 +1,72 @@
+import { useCallback, useState } from "react";
+import { FlatList, View } from "react-native";
+
+import { IconButton } from "@/components/ui/button";
+import { Overline } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
 import { TabHeader } from "@/components/ui/headers";
-import { Screen } from "@/components/ui/screen";
+import { ListEnd } from "@/components/ui/list-end";
+import { PeriodBar } from "@/components/ui/period-bar";
+import { Screen, useContentStyle } from "@/components/ui/screen";
+import { Segmented } from "@/components/ui/segmented";
+import { BalanceCard, PeriodSummary } from "@/components/wallet/summary";
+import { TransactionCard } from "@/components/wallet/transaction-card";
+import { TransactionSheet } from "@/components/wallet/transaction-sheet";
+import { usePeriod } from "@/components/wallet/use-period";
+import { useWallet } from "@/components/wallet/use-wallet";
+import type { Transaction } from "@/core/records";
+import { formatPeriod } from "@/lib/formats";
+
+const PERIODS = [
+  { value: "day", label: "Day" },
+  { value: "week", label: "Week" },
+  { value: "month", label: "Month" },
+  { value: "year", label: "Year" },
+] as const;
 
 export function WalletTab() {
+  const { period, day, today, holdsToday, setPeriod, show, step } = usePeriod();
+  const { balance, report, transactions } = useWallet(period, day);
+  const [form, setForm] = useState<{ transaction?: Transaction }>();
+  const edit = useCallback((transaction: Transaction) => setForm({ transaction }), []);
+  const { items, ...paging } = transactions;
+
+  const header = (
+    <View className="gap-2.5 pb-2">
+      <BalanceCard balance={balance} />
+      <Segmented label="Period" options={PERIODS} value={period} onChange={setPeriod} />
+      <PeriodBar period={period} title={formatPeriod(day, period)} onStep={step} />
+      <PeriodSummary period={period} report={report} />
+      <Overline className="pt-3">Transactions</Overline>
+    </View>
+  );
+
   return (
     <Screen kind="tab">
-      <TabHeader title="Wallet" />
+      <TabHeader title="Wallet">
+        {!holdsToday && <IconButton icon="today" kind="round" label="Today" onPress={() => show(today)} />}
+        <IconButton icon="add" kind="filled" label="New transaction" onPress={() => setForm({})} />
+      </TabHeader>
+      <FlatList
+        data={items}
+        renderItem={({ item }) => <TransactionCard transaction={item} onPress={edit} />}
+        windowSize={5}
+        contentContainerStyle={useContentStyle()}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          paging.remainder === "none" ? (
+            <EmptyState
+              icon="receipt-long"
+              title={`No transactions ${period === "day" ? "on" : "in"} this ${period}`}
+              hint="Completed appointments add their income. Record anything else with +."
+            />
+          ) : null
+        }
+        ListFooterComponent={<ListEnd noun="transactions" {...paging} />}
+      />
+      {form && (
+        <TransactionSheet {...form} day={holdsToday ? today : day} onSaved={show} onClose={() => setForm(undefined)} />
+      )}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { ActivityIndicator, View } from "react-native";
 
 import { Button } from "./button";
@@ -11,9 +12,11 @@ interface EmptyStateProps {
   hint?: string;
   /** The button that fixes it. */
   action?: { label: string; icon?: IconName; onPress: () => void };
+  /** Stands beneath that button. */
+  children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, hint, action }: EmptyStateProps) {
+export function EmptyState({ icon, title, hint, action, children }: EmptyStateProps) {
   return (
     <View className="grow items-center justify-center gap-2 px-4 py-10">
       <Icon name={icon} size={48} tone="muted" />
@@ -26,6 +29,7 @@ export function EmptyState({ icon, title, hint, action }: EmptyStateProps) {
         </Text>
       )}
       {action && <Button {...action} className="mt-3 px-6" />}
+      {children}
     </View>
   );
 }

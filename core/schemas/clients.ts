@@ -6,10 +6,16 @@ import { id, note, optionalEmail, optionalText, requiredText, wholeNumber } from
 const YEAR_OF_THE_FIRST_CAR = 1885;
 
 export const clientSchema = z.object({
-  name: requiredText("Enter the client's name.", 80),
+  name: requiredText("Enter the client's name.", LIMITS.clientName),
   phone: optionalText(),
   email: optionalEmail,
   note,
+});
+
+const BATCH_RULE = `Send a list of at most ${LIMITS.importBatch} clients.`;
+
+export const clientImportSchema = z.object({
+  clients: z.array(z.any(), BATCH_RULE).max(LIMITS.importBatch, BATCH_RULE).pipe(z.array(clientSchema)),
 });
 
 export const vehicleSchema = z.object({

@@ -29,9 +29,9 @@ type Stored<Name extends Resource> = Resources[Name]["record"];
 type Change<Name extends Resource> = Name extends "appointments" ? AppointmentChange : Partial<Input<Name>>;
 
 /** Every save goes through here. By the time that it settles, the cache shows what the server holds. */
-export async function write<Answer>(config: AxiosRequestConfig): Promise<Answer> {
+export async function writing<Answer>(save: () => Promise<Answer>): Promise<Answer> {
   try {
-    const answer = await request<Answer>(config);
+    const answer = await save();
     await refresh();
     return answer;
   } catch (error) {
@@ -43,6 +43,8 @@ export async function write<Answer>(config: AxiosRequestConfig): Promise<Answer>
     throw error;
   }
 }
+
+export const write = <Answer>(config: AxiosRequestConfig): Promise<Answer> => writing(() => request<Answer>(config));
 
 export const saveBusiness = (data: Partial<BusinessInput>) =>
   write<Records.Business>({ method: "PUT", url: "/business", data });

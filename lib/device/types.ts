@@ -1,3 +1,5 @@
+import type { Contact } from "@/core/contacts";
+
 /** What each device adapter and its `.web` twin both provide. */
 
 export interface Files {
@@ -12,6 +14,20 @@ export interface TokenStore {
   read(): Promise<string | null>;
   write(token: string): Promise<void>;
   remove(): Promise<void>;
+}
+
+export interface DeviceContact extends Contact {
+  id: string;
+}
+
+/** "limited" is iOS's access to the contacts that the user picked; "unavailable" is a device without any. */
+export type ContactsAccess = "all" | "limited" | "denied" | "unavailable";
+
+export interface AddressBook {
+  access(): Promise<ContactsAccess>;
+  /** Shows the system's question, if the system is still willing to ask it. */
+  askForAccess(): Promise<ContactsAccess>;
+  readAll(onProgress: (done: number, total: number) => void): Promise<DeviceContact[]>;
 }
 
 export interface DeviceLocale {

@@ -1,0 +1,54 @@
+import { memo, useCallback, useEffect, useMemo, useRef } from "react";
+import { FlatList, View } from "react-native";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { useContentStyle } from "@/components/ui/screen";
+import type { Client } from "@/core/records";
+import { searchClients } from "@/lib/cache/derived";
+import { useCache } from "@/lib/cache/store";
+import { ClientCard } from "./client-card";
+
+interface ClientListProps {
+  search: string;
+  onOpen: (client: Client) => void;
+  /** With the search that found nobody. */
+  onAdd: (search: string) => void;
+}
+
+export const ClientList = memo(function ClientList({ search, onOpen, onAdd }: ClientListProps) {
+  const clients = useCache((cache) => cache.clients);
+  const vehicles = useCache((cache) => cache.vehicles);
+  const found = useMemo(() => searchClients({ clients, vehicles }, search), [clients, vehicles, search]);
+
+  const list = useRef<FlatList<Client>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
+
+  const renderItem = useCallback(
+    ({ item }: { item: Client }) => (
+      <View className="pb-2">
+        <ClientCard client={item} onPress={onOpen} />
+      </View>
+    ),
+    [onOpen],
+  );
+
+  return (
+    <FlatList
+      ref={list}
+      data={found}
+      renderItem={renderItem}
+      initialNumToRender={8}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useContentStyle()}
+      ListEmptyComponent={
+        <EmptyState
+          icon="search-off"
+          title="No client found"
+          hint="Try another part of the name, phone or plate."
+          action={{ label: "Add as a new client", icon: "add", onPress: () => onAdd(search) }}
+        />
+      }
+    />
+  );
+});

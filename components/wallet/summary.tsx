@@ -1,0 +1,84 @@
+import { View } from "react-native";
+
+import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+import { TINTS, type Tint } from "@/components/ui/tones";
+import type { Period } from "@/core/dates";
+import type { WalletReport } from "@/core/records";
+import { useFormats } from "@/hooks/use-business";
+import { cn } from "@/lib/cn";
+import { BarChart } from "./bar-chart";
+import { FLOW_TYPES, FLOWS, signed } from "./flows";
+
+interface Asked<Answer> {
+  answer: Answer | undefined;
+  error: unknown;
+}
+
+/** The most characters that a small phone fits on a line of the largest type. */
+const DISPLAY_LENGTH = 12;
+
+/** An amount that is not known must never read as zero. */
+const unknownAmount = (error: unknown) => (error ? "Not loaded" : "…");
+
+export function BalanceCard({ balance: { answer, error } }: { balance: Asked<number> }) {
+  const { money } = useFormats();
+  const amount = answer === undefined ? unknownAmount(error) : money.format(answer);
+  return (
+    <View accessible testID="balance" className="rounded-2xl bg-brand p-4">
+      <Text variant="overline" tone="onBrand">
+        Balance
+      </Text>
+      <Text
+        variant={amount.length > DISPLAY_LENGTH ? "title" : "display"}
+        tone="onBrand"
+        figures
+        maxFontSizeMultiplier={1.2}
+      >
+        {amount}
+      </Text>
+    </View>
+  );
+}
+
+interface FigureProps {
+  label: string;
+  amount: string;
+  /** The colour of its bars. */
+  legend?: Tint;
+}
+
+function Figure({ label, amount, legend }: FigureProps) {
+  return (
+    <View accessible testID={label.toLowerCase()} className="grow gap-0.5">
+      <View className="flex-row items-center gap-1.5">
+        {legend && <View className={cn("h-2 w-2 rounded-full", TINTS[legend].solid)} />}
+        <Text variant="label" tone="muted">
+          {label}
+        </Text>
+      </View>
+      <Text variant="row" tone={legend} figures>
+        {amount}
+      </Text>
+    </View>
+  );
+}
+
+export function PeriodSummary({ period, report: { answer, error } }: { period: Period; report: Asked<WalletReport> }) {
+  const { money } = useFormats();
+  const shown = (amountOf: (report: WalletReport) => number) =>
+    answer ? signed(money, amountOf(answer)) : unknownAmount(error);
+
+  return (
+    <Card className="gap-3 p-4 pb-2">
+      <View className="flex-row flex-wrap gap-x-2 gap-y-2">
+        {FLOW_TYPES.map((type) => {
+          const { name, sign, sum, tone } = FLOWS[type];
+          return <Figure key={type} label={name} legend={tone} amount={shown((report) => sign * report[sum])} />;
+        })}
+        <Figure label="Net" amount={shown(({ netMinor }) => netMinor)} />
+      </View>
+      <BarChart period={period} buckets={answer?.buckets} />
+    </Card>
+  );
+}

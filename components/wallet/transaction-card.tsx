@@ -1,0 +1,52 @@
+import { memo } from "react";
+import { View } from "react-native";
+
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { TINTS } from "@/components/ui/tones";
+import { servicesSummary } from "@/core/names";
+import type { Transaction } from "@/core/records";
+import { useFormats } from "@/hooks/use-business";
+import { useCache } from "@/lib/cache/store";
+import { cn } from "@/lib/cn";
+import { FLOWS, signed } from "./flows";
+
+interface TransactionCardProps {
+  transaction: Transaction;
+  onPress: (transaction: Transaction) => void;
+}
+
+export const TransactionCard = memo(function TransactionCard({ transaction, onPress }: TransactionCardProps) {
+  const { type, amountMinor, category, date, note, appointmentId } = transaction;
+  const { money, dayAndTime } = useFormats();
+  const lines = useCache(({ appointments }) => (appointmentId ? appointments.get(appointmentId)?.items : undefined));
+  const { sign, tone, icon } = FLOWS[type];
+  const detail = note ?? (lines && servicesSummary(lines));
+
+  return (
+    <Card className="mb-2 flex-row items-center gap-3 p-3" onPress={() => onPress(transaction)}>
+      <View className={cn("h-9 w-9 items-center justify-center rounded-xl", TINTS[tone].fill)}>
+        <Icon name={appointmentId ? "build" : icon} size={18} tone={tone} />
+      </View>
+      <View className="flex-1">
+        <View className="flex-row justify-between gap-3">
+          <Text variant="row" numberOfLines={1} className="flex-1">
+            {category}
+          </Text>
+          <Text variant="row" tone={tone} figures className="shrink">
+            {signed(money, sign * amountMinor)}
+          </Text>
+        </View>
+        {detail && (
+          <Text variant="detail" numberOfLines={1}>
+            {detail}
+          </Text>
+        )}
+        <Text variant="detail" tone="muted" figures>
+          {dayAndTime(Date.parse(date))}
+        </Text>
+      </View>
+    </Card>
+  );
+});

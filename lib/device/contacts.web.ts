@@ -1,0 +1,7 @@
+import type { AddressBook } from "./types";
+
+export const addressBook: AddressBook = {
+  access: async () => "unavailable",
+  askForAccess: async () => "unavailable",
+  readAll: async () => [],
+};
