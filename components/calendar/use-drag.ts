@@ -12,26 +12,26 @@ const HOLD_MS = 300;
  * more than drawing it. They run on the JavaScript thread, where they can call `core/`.
  */
 function createGestures(onMove: (move: Move | undefined) => void, onDrop: (move: Move) => void) {
-  let grip: Grip | undefined;
-  let drag: ReturnType<typeof startDrag> | undefined;
+  // One object, because the worklets plugin gives each gesture callback its own copy of every variable that it reads.
+  const hand: { grip?: Grip; drag?: ReturnType<typeof startDrag> } = {};
 
   const pan = (board: Board) =>
     Gesture.Pan()
       .runOnJS(true)
       .maxPointers(1)
       .onBegin((pointer) => {
-        grip = gripAt(board, pointer);
+        hand.grip = gripAt(board, pointer);
       })
       .onStart((pointer) => {
-        if (!grip) return;
+        if (!hand.grip) return;
         takeOverPointer();
-        drag = startDrag(board, grip, onMove);
-        drag.follow(pointer);
+        hand.drag = startDrag(board, hand.grip, onMove);
+        hand.drag.follow(pointer);
       })
-      .onUpdate((pointer) => drag?.follow(pointer))
+      .onUpdate((pointer) => hand.drag?.follow(pointer))
       .onEnd((_, isComplete) => {
-        const move = drag?.stop();
-        drag = undefined;
+        const move = hand.drag?.stop();
+        hand.drag = undefined;
         onMove(undefined);
         if (move && isComplete) onDrop(move);
       });
@@ -43,12 +43,12 @@ function createGestures(onMove: (move: Move | undefined) => void, onDrop: (move:
     const pull = pan(board)
       .minDistance(5)
       .onTouchesDown(({ pointerType }, gesture) => {
-        if (pointerType !== PointerType.MOUSE || !grip) gesture.fail();
+        if (pointerType !== PointerType.MOUSE || !hand.grip) gesture.fail();
       });
     return [hold, pull];
   }
 
-  return { on, abandon: () => void drag?.stop() };
+  return { on, abandon: () => void hand.drag?.stop() };
 }
 
 /** The gestures that drag a scheduled block, and the block that is in the air. `onDrop` must not change. */
