@@ -10,6 +10,7 @@ import { Loading } from "@/components/ui/empty-state";
 import { SheetsHidden, useIsCovered } from "@/components/ui/layers";
 import { PaletteProvider } from "@/components/ui/palette";
 import { ToastHost } from "@/components/ui/toasts";
+import { useOwnerNotifications } from "@/hooks/use-notifications";
 import { useRefreshing } from "@/hooks/use-refreshing";
 import { useCache } from "@/lib/cache/store";
 import { cn } from "@/lib/cn";
@@ -45,6 +46,7 @@ function Layers() {
   const isCovered = useIsCovered();
   const isAsking = useIsAsking();
   useRefreshing();
+  useOwnerNotifications();
   useEffect(preloadScreens, []);
 
   return (

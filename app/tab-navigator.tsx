@@ -6,6 +6,7 @@ import { Loading } from "@/components/ui/empty-state";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useNotificationTaps } from "@/hooks/use-notifications";
 import type { TabParams } from "@/lib/routes";
 import { deferred } from "./lazy-screens";
 import { CalendarTab } from "./tabs/calendar";
@@ -59,6 +60,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 export function TabNavigator() {
+  useNotificationTaps();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

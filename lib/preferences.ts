@@ -8,11 +8,12 @@ import type { CalendarView } from "./routes";
 interface Preferences {
   serverUrl: string;
   calendarView: CalendarView;
+  hasAskedToNotify: boolean;
 }
 
 /** What this device remembers whoever is signed in. */
 export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ serverUrl: defaultServerUrl, calendarView: "day" }), {
+  persist((): Preferences => ({ serverUrl: defaultServerUrl, calendarView: "day", hasAskedToNotify: false }), {
     name: "preferences",
     skipHydration: true,
     storage: createJSONStorage(() => ({

@@ -4,6 +4,7 @@ import { useState } from "react";
 import { AccountSection } from "@/components/settings/account-section";
 import { BusinessFields, businessFormSchema, businessValuesOf } from "@/components/settings/business-fields";
 import { confirmSettings } from "@/components/settings/confirm-settings";
+import { NotificationNotice } from "@/components/settings/notification-notice";
 import { TimeOffSection } from "@/components/settings/time-off-section";
 import { Button } from "@/components/ui/button";
 import { StackHeader } from "@/components/ui/headers";
@@ -39,6 +40,7 @@ export function SettingsScreen() {
       <ScrollBody>
         <TimeOffSection />
         <BusinessFields form={form} />
+        <NotificationNotice />
         {!business.emailConfigured && (
           <Notice
             icon="mail-outline"

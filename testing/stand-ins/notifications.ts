@@ -40,7 +40,12 @@ export const notificationCentre = {
 export const { SchedulableTriggerInputTypes } = jest.requireActual("expo-notifications/build/Notifications.types");
 export const { AndroidImportance } = jest.requireActual("expo-notifications/build/NotificationChannelManager.types");
 
-export const getPermissionsAsync = async () => reportOf(notificationCentre.permission);
+export async function getPermissionsAsync() {
+  const report = reportOf(notificationCentre.permission);
+  // Android 13 reports a permission that it has yet to ask for as denied.
+  return Platform.OS === "android" && !report.granted ? { ...report, status: "denied" } : report;
+}
+
 export const requestPermissionsAsync = async () => ask(notificationCentre.permission);
 
 export const setNotificationHandler = (handler) => void (notificationCentre.handler = handler);
