@@ -9,9 +9,14 @@ let loading: Promise<Screens> | undefined;
 
 const load = () => (loading ??= import("./later-screens").then((screens) => (loaded = screens)));
 
+/** A failed load is kept until this is called: one that every render started again would never be seen to fail. */
+export function forgetFailedLoad(): void {
+  loading = undefined;
+}
+
 /** Fetches the other screens while the user reads the first, so that they open at once, and offline too. */
 export function preloadScreens(): () => void {
-  const timer = setTimeout(() => load().catch(() => (loading = undefined)), 200);
+  const timer = setTimeout(() => load().catch(forgetFailedLoad), 200);
   return () => clearTimeout(timer);
 }
 

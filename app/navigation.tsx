@@ -1,12 +1,11 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { Suspense } from "react";
 
-import { Loading } from "@/components/ui/empty-state";
 import { usePalette } from "@/components/ui/palette";
 import type { StackParams } from "@/lib/routes";
 import { deferred } from "./lazy-screens";
 import { LINKING } from "./linking";
+import { ScreenBoundary } from "./screen-boundary";
 import { TabNavigator } from "./tab-navigator";
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -25,7 +24,9 @@ export function Navigation() {
     <NavigationContainer linking={LINKING} theme={{ ...DefaultTheme, dark: scheme === "dark", colors }}>
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <Suspense fallback={<Loading />}>{children}</Suspense>}
+        screenLayout={({ route, navigation, children }) => (
+          <ScreenBoundary onBack={route.name === "Tabs" ? undefined : navigation.goBack}>{children}</ScreenBoundary>
+        )}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

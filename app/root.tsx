@@ -1,12 +1,12 @@
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
-import { Suspense, useEffect } from "react";
+import { useEffect } from "react";
 import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
+import { CrashBoundary } from "@/components/ui/crash-boundary";
 import { DialogHost, useIsAsking } from "@/components/ui/dialog";
-import { Loading } from "@/components/ui/empty-state";
 import { SheetsHidden, useIsCovered } from "@/components/ui/layers";
 import { PaletteProvider } from "@/components/ui/palette";
 import { ToastHost } from "@/components/ui/toasts";
@@ -19,6 +19,7 @@ import { ownerOf, useSession } from "@/lib/session/store";
 import { FONTS } from "./fonts";
 import { deferred, preloadScreens } from "./lazy-screens";
 import { Navigation } from "./navigation";
+import { ScreenBoundary } from "./screen-boundary";
 
 const WelcomeScreen = deferred("WelcomeScreen");
 const SetupScreen = deferred("SetupScreen");
@@ -34,7 +35,9 @@ export function Root() {
       <PaletteProvider>
         <StatusBar style="auto" />
         <GestureHandlerRootView>
-          <View className="flex-1 bg-page">{isRestored && (areFontsLoaded || fontError) && <Layers />}</View>
+          <View className="flex-1 bg-page">
+            <CrashBoundary>{isRestored && (areFontsLoaded || fontError) && <Layers />}</CrashBoundary>
+          </View>
         </GestureHandlerRootView>
       </PaletteProvider>
     </SafeAreaProvider>
@@ -55,16 +58,16 @@ function Layers() {
       {account && (
         <View key={ownerOf(account)} aria-hidden={isCovered || isAsking} className={cn("flex-1", !token && "hidden")}>
           <SheetsHidden value={!token}>
-            <Suspense fallback={<Loading />}>
+            <ScreenBoundary>
               <SignedIn />
-            </Suspense>
+            </ScreenBoundary>
           </SheetsHidden>
         </View>
       )}
       {!token && (
-        <Suspense fallback={<Loading />}>
+        <ScreenBoundary>
           <WelcomeScreen />
-        </Suspense>
+        </ScreenBoundary>
       )}
       <ToastHost />
       {!isCovered && <DialogHost />}

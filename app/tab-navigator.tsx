@@ -1,14 +1,13 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import { Suspense } from "react";
 import { View } from "react-native";
 
-import { Loading } from "@/components/ui/empty-state";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useNotificationTaps } from "@/hooks/use-notifications";
 import type { TabParams } from "@/lib/routes";
 import { deferred } from "./lazy-screens";
+import { ScreenBoundary } from "./screen-boundary";
 import { CalendarTab } from "./tabs/calendar";
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -64,7 +63,7 @@ export function TabNavigator() {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <Suspense fallback={<Loading />}>{children}</Suspense>}
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Calendar" component={CalendarTab} />
