@@ -19,7 +19,7 @@ const MODES = {
     show: (day: string) => formatDay(day, "withYear"),
   },
   time: {
-    toDate: (clock: string) => new Date(`2020-01-01T${clock}:00Z`),
+    toDate: (clock: string) => new Date(Date.UTC(2020, 0, 1, 0, minuteOfClock(clock))),
     fromDate: (date: Date) => date.toISOString().slice(11, 16),
     show: (clock: string) => formatClock(minuteOfClock(clock)),
   },

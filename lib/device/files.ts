@@ -17,7 +17,8 @@ export const files: Files = {
     const file = unsettled(name);
     file.create({ intermediates: true, overwrite: true });
     file.write(text);
-    await file.move(settled(name), { overwrite: true });
+    // `move` runs on another thread, where it would race the next write or removal of this name.
+    file.moveSync(settled(name), { overwrite: true });
   },
 
   async remove(name) {
