@@ -11,17 +11,18 @@ const signedOut = () => new ApiError("unauthorized", "Please sign in again.");
 export async function request<Answer>(config: AxiosRequestConfig): Promise<Answer> {
   const { account, token } = useSession.getState();
   if (!account || !token) throw signedOut();
+  // Whoever is signed in when the call ends must not be handed the last account's data, nor its failure.
   const isCurrent = () => useSession.getState().token === token;
 
   try {
     const headers = { Authorization: `Bearer ${token}` };
     const answer = await send<Answer>({ ...config, baseURL: account.serverUrl, headers });
-    // Whoever is signed in by now must not be handed the last account's data.
     if (!isCurrent()) throw signedOut();
     return answer;
   } catch (error) {
-    if (isCurrent() && failedWith(error, "unauthorized")) useSession.setState({ token: null });
-    if (isCurrent() && failedWith(error, "unreachable", "timeout")) useConnection.setState({ isOffline: true });
+    if (!isCurrent()) throw signedOut();
+    if (failedWith(error, "unauthorized")) useSession.setState({ token: null });
+    if (failedWith(error, "unreachable", "timeout")) useConnection.setState({ isOffline: true });
     throw error;
   }
 }

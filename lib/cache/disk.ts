@@ -87,6 +87,7 @@ export async function writeCache(owner: string, { cache, refreshedAt }: StoredCa
 
 /** Rejects unless the files are whole, in this format and this owner's. */
 export async function readCache(owner: string): Promise<StoredCache> {
+  known = new Map();
   const stored = JSON.parse((await files.read(MANIFEST)) ?? "") as { checksum: string; manifest: Manifest };
   const { manifest } = stored;
   if (stored.checksum !== checksum(JSON.stringify(manifest))) throw new Error("The cache's manifest is damaged.");

@@ -27,12 +27,15 @@ export function keepOnDisk(owner: string): void {
     timer = undefined;
     const stored = { cache: useCache.getState(), refreshedAt: useConnection.getState().refreshedAt };
     // A full disk costs only the offline copy: the last whole one stays, and the server has the rest.
-    if (stored.cache.business) inTurn(() => writeCache(owner, stored)).catch(() => undefined);
+    inTurn(() => writeCache(owner, stored)).catch(() => undefined);
   }
   const writeSoon = () => void (timer ??= setTimeout(write, WRITE_DELAY_MS));
 
   stopKeeping?.();
-  const subscriptions = [useCache.subscribe(writeSoon), useConnection.subscribe(writeSoon)];
+  const subscriptions = [
+    useCache.subscribe(writeSoon),
+    useConnection.subscribe(({ refreshedAt }, before) => refreshedAt !== before.refreshedAt && writeSoon()),
+  ];
   stopKeeping = () => {
     clearTimeout(timer);
     for (const unsubscribe of subscriptions) unsubscribe();

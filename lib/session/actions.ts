@@ -67,8 +67,10 @@ export async function deleteAccount(): Promise<void> {
 }
 
 async function forgetAccount(): Promise<void> {
-  await wipeDevice();
+  // At once: a refresh that met the ended token while the disk is wiped would pass for being thrown out.
+  const wiping = wipeDevice();
   forgetInMemory();
+  await wiping;
 }
 
 function forgetInMemory(): void {
