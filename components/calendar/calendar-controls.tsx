@@ -5,20 +5,13 @@ import { Button } from "@/components/ui/button";
 import { PeriodBar } from "@/components/ui/period-bar";
 import { Bar } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
-import { addDays, startOfPeriod } from "@/core/dates";
 import { useWidth } from "@/hooks/use-width";
-import { formatDay, formatDayInFull } from "@/lib/formats";
+import { formatDayInFull, formatPeriod } from "@/lib/formats";
 import { JumpSheet } from "./jump-sheet";
 import { VIEWS, type CalendarPlace } from "./use-calendar-place";
 
-function titleOf({ view, date, today }: CalendarPlace): string {
-  if (view === "month") return formatDay(date, "month");
-  if (view === "day") return formatDayInFull(today, date);
-  const monday = startOfPeriod(date, "week");
-  const sunday = addDays(monday, 6);
-  const from = monday.slice(0, 7) === sunday.slice(0, 7) ? Number(monday.slice(8)) : formatDay(monday, "dayAndMonth");
-  return `${from} – ${formatDay(sunday, "dayAndMonth")} ${sunday.slice(0, 4)}`;
-}
+const titleOf = ({ view, date, today }: CalendarPlace): string =>
+  view === "day" ? formatDayInFull(today, date) : formatPeriod(date, view);
 
 /** The view switch, Today, and the period's name between its arrows. The name opens a jump to any date. */
 export function CalendarControls({ place }: { place: CalendarPlace }) {

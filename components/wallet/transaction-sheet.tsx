@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { Button } from "@/components/ui/button";
-import { confirm, confirmDiscard } from "@/components/ui/dialog";
+import { DeleteButton } from "@/components/ui/delete-button";
+import { confirmDiscard } from "@/components/ui/dialog";
 import { MomentField } from "@/components/ui/moment-field";
 import { MoneyField } from "@/components/ui/money-field";
 import { Notice } from "@/components/ui/notice";
@@ -15,7 +16,6 @@ import { day as daySchema } from "@/core/schemas/fields";
 import { transactionSchema } from "@/core/schemas/transactions";
 import { typed } from "@/core/schemas/typed";
 import { dayAt, movedToDay } from "@/core/zones";
-import { useAction } from "@/hooks/use-action";
 import { useBusiness, useFormats } from "@/hooks/use-business";
 import { useForm, useTarget } from "@/hooks/use-form";
 import { deleteRecord, saveRecord } from "@/lib/api/writes";
@@ -42,7 +42,6 @@ export function TransactionSheet({ transaction, day, onSaved, onClose }: Transac
   const navigation = useNavigation();
   const { timeZone } = useBusiness();
   const { money } = useFormats();
-  const { run, isBusy } = useAction();
   const target = useTarget(transaction);
   const form = useForm(formSchema(money), {
     type: transaction?.type ?? "expense",
@@ -60,14 +59,6 @@ export function TransactionSheet({ transaction, day, onSaved, onClose }: Transac
       onSaved(fields.date);
     });
 
-  async function remove({ id, type, amountMinor }: Transaction) {
-    const title = `Delete this ${type}?`;
-    const message = `The balance ${type === "income" ? "falls" : "rises"} by ${money.format(amountMinor)}.`;
-    if (!(await confirm({ title, message, action: "Delete", destructive: true }))) return;
-    await deleteRecord("transactions", id);
-    onClose();
-  }
-
   async function openAppointment(id: string) {
     if (form.isDirty && !(await confirmDiscard())) return;
     onClose();
@@ -84,7 +75,11 @@ export function TransactionSheet({ transaction, day, onSaved, onClose }: Transac
       secondAction={
         transaction &&
         !appointmentId && (
-          <Button label="Delete" kind="danger" busy={isBusy} onPress={() => run(() => remove(transaction))} />
+          <DeleteButton
+            title={`Delete this ${transaction.type}?`}
+            message={`The balance ${transaction.type === "income" ? "falls" : "rises"} by ${money.format(transaction.amountMinor)}.`}
+            onDelete={() => deleteRecord("transactions", transaction.id).then(onClose)}
+          />
         )
       }
     >
