@@ -24,12 +24,21 @@ interface BandProps {
 }
 
 function Band({ extent, label, avoid, className }: BandProps) {
-  const gaps = spansOutside(extent, [...avoid].sort((a, b) => a.start - b.start));
+  const gaps = spansOutside(
+    extent,
+    [...avoid].sort((a, b) => a.start - b.start),
+  );
   const labelAt = gaps.find(({ start, end }) => end - start >= SHORTEST_BLOCK_MIN) ?? extent;
   const paddingTop = pointsOf(labelAt.start - extent.start);
   return (
     <View className={className} style={{ ...frameOf(extent), paddingTop }}>
-      <Text variant="tiny" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.3} className="px-0.5 py-px text-right">
+      <Text
+        variant="tiny"
+        tone="muted"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        className="px-0.5 py-px text-right"
+      >
         {label}
       </Text>
     </View>
