@@ -168,7 +168,7 @@ test("the grid is at the working hours after the app was opened on another tab, 
   const scrollTop = () => grid.evaluate((element) => element.scrollTop);
   await expect.poll(scrollTop).toBeGreaterThan(480);
 
-  await grid.evaluate((element) => element.scrollTo({ top: 700 }));
+  await grid.evaluate((element) => (element.scrollTop = 700));
   await press(page, "Settings");
   await see(page, "Working hours");
   await page.goBack();
