@@ -28,3 +28,8 @@ export const LINKING: LinkingOptions<StackParams> = {
     },
   },
 };
+
+/** Whoever signs in next starts at the calendar, and not at the address where the last account left off. */
+export function forgetAddress(): void {
+  if (LINKING.enabled) history.replaceState(null, "", "/app/");
+}

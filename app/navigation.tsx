@@ -1,10 +1,11 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useEffect } from "react";
 
 import { usePalette } from "@/components/ui/palette";
 import type { StackParams } from "@/lib/routes";
 import { deferred } from "./lazy-screens";
-import { LINKING } from "./linking";
+import { forgetAddress, LINKING } from "./linking";
 import { ScreenBoundary } from "./screen-boundary";
 import { TabNavigator } from "./tab-navigator";
 
@@ -19,6 +20,7 @@ const ImportContactsScreen = deferred("ImportContactsScreen");
 export function Navigation() {
   const { scheme, brand, page, card, ink, line } = usePalette();
   const colors = { ...DefaultTheme.colors, primary: brand, background: page, card, text: ink, border: line };
+  useEffect(() => forgetAddress, []);
 
   return (
     <NavigationContainer linking={LINKING} theme={{ ...DefaultTheme, dark: scheme === "dark", colors }}>

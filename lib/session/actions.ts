@@ -83,7 +83,13 @@ async function wipeDevice(): Promise<void> {
   await Promise.all([tokenStore.remove(), files.remove(ACCOUNT_FILE), wipeDisk()]);
 }
 
-// A refused token may mean a deleted account or a lost phone, so nothing stays on the device.
+/** A refused token may mean a deleted account or a lost phone, so nothing stays on the device. */
+async function wipeAfterRefusal(refused: string): Promise<void> {
+  const stored = await tokenStore.read().catch(() => null);
+  // Another browser tab may have signed in since, and what is stored is then its own.
+  if (!stored || stored === refused) await wipeDevice();
+}
+
 useSession.subscribe(({ account, token }, before) => {
-  if (account && before.token && !token) void wipeDevice();
+  if (account && before.token && !token) void wipeAfterRefusal(before.token);
 });
