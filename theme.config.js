@@ -41,6 +41,6 @@ const typeScale = {
   tiny: [11, 14],
 };
 
-const fonts = { regular: "Inter_400Regular", strong: "Inter_600SemiBold", heavy: "Inter_700Bold" };
+const fonts = { regular: "Inter_400Regular", strong: "Inter_600SemiBold", heavy: "Inter_700Bold", icons: "material" };
 
 module.exports = { colours, fonts, typeScale, welcomeGradient };

@@ -1,12 +1,12 @@
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
-import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
 import { CrashBoundary } from "@/components/ui/crash-boundary";
 import { DialogHost, useIsAsking } from "@/components/ui/dialog";
+import { Box } from "@/components/ui/elements";
 import { SheetsHidden, useIsCovered } from "@/components/ui/layers";
 import { PaletteProvider } from "@/components/ui/palette";
 import { ToastHost } from "@/components/ui/toasts";
@@ -35,9 +35,9 @@ export function Root() {
       <PaletteProvider>
         <StatusBar style="auto" />
         <GestureHandlerRootView>
-          <View className="flex-1 bg-page">
+          <Box className="flex-1 bg-page">
             <CrashBoundary>{isRestored && (areFontsLoaded || fontError) && <Layers />}</CrashBoundary>
-          </View>
+          </Box>
         </GestureHandlerRootView>
       </PaletteProvider>
     </SafeAreaProvider>
@@ -56,13 +56,13 @@ function Layers() {
     <>
       {/* After a refused token the screens stay mounted, out of sight, so that an open draft is still there. */}
       {account && (
-        <View key={ownerOf(account)} aria-hidden={isCovered || isAsking} className={cn("flex-1", !token && "hidden")}>
+        <Box key={ownerOf(account)} aria-hidden={isCovered || isAsking} className={cn("flex-1", !token && "hidden")}>
           <SheetsHidden value={!token}>
             <ScreenBoundary>
               <SignedIn />
             </ScreenBoundary>
           </SheetsHidden>
-        </View>
+        </Box>
       )}
       {!token && (
         <ScreenBoundary>

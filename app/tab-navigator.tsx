@@ -1,6 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import { View } from "react-native";
 
+import { Box } from "@/components/ui/elements";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -28,12 +28,12 @@ const ICONS: Record<keyof TabParams, IconName> = {
 /** The stock bar gives each tab the same width, which clips "Appointments" on a small phone. */
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
-    <View
+    <Box
       role="navigation"
       className="items-center border-t border-line bg-page"
       style={{ paddingBottom: insets.bottom }}
     >
-      <View role="tablist" className="w-full max-w-[720px] flex-row">
+      <Box role="tablist" className="w-full max-w-[720px] flex-row">
         {state.routes.map(({ key, name, params }, index) => {
           const isOpen = index === state.index;
           const tone = isOpen ? "brand" : "muted";
@@ -53,8 +53,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             </Touchable>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -21,6 +21,42 @@
       #root {
         display: flex;
       }
+      /* What components/ui/elements.web.tsx draws, laid out as on a phone. Any utility class overrides these. */
+      :where(.box, .words) {
+        position: relative;
+        flex-shrink: 0;
+        min-width: 0;
+        text-align: start;
+      }
+      :where(.box) {
+        display: flex;
+        flex-direction: column;
+        align-items: stretch;
+        align-content: flex-start;
+        min-height: 0;
+      }
+      :where(button.box) {
+        touch-action: manipulation;
+        user-select: none;
+        -webkit-user-select: none;
+      }
+      :where(.words) {
+        max-width: 100%;
+        line-height: normal;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      :where(.one-line) {
+        overflow: hidden;
+        white-space: nowrap;
+        text-overflow: ellipsis;
+      }
+      :where(.some-lines) {
+        display: -webkit-box;
+        overflow: hidden;
+        -webkit-box-orient: vertical;
+        -webkit-line-clamp: var(--lines);
+      }
       /* Inside the edge, since cards and lists clip what is outside it. */
       :focus-visible {
         outline: 2px solid rgb(var(--brand)) !important;

@@ -1,6 +1,5 @@
-import { View } from "react-native";
-
 import { Button } from "@/components/ui/button";
+import { Box } from "@/components/ui/elements";
 import { EmptyState, Loading } from "@/components/ui/empty-state";
 import { Screen, ScrollBody } from "@/components/ui/screen";
 import { useAction } from "@/hooks/use-action";
@@ -22,10 +21,10 @@ export function FirstLoadScreen() {
           title="Can't reach the server"
           hint="This device has no copy of your diary yet. It loads as soon as the connection is back."
         />
-        <View className="gap-2">
+        <Box className="gap-2">
           <Button label="Try again" busy={isBusy} onPress={() => run(refresh)} />
           <Button label="Sign out" kind="plain" onPress={signOut} />
-        </View>
+        </Box>
       </ScrollBody>
     </Screen>
   );

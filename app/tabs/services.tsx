@@ -1,5 +1,4 @@
 import { useCallback, useState, type ReactNode } from "react";
-import { View } from "react-native";
 
 import { CategoriesSheet } from "@/components/catalogue/categories-sheet";
 import { FigureSheet } from "@/components/catalogue/figure-sheet";
@@ -8,6 +7,7 @@ import { PackageSheet } from "@/components/catalogue/package-sheet";
 import { ServiceList } from "@/components/catalogue/service-list";
 import { ServiceSheet } from "@/components/catalogue/service-sheet";
 import { Button, IconButton } from "@/components/ui/button";
+import { Box } from "@/components/ui/elements";
 import { TabHeader } from "@/components/ui/headers";
 import { Bar, Screen } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
@@ -53,7 +53,7 @@ export function ServicesTab() {
       </TabHeader>
       <Bar className="gap-2 pb-1">
         <Segmented label="Show" options={KINDS} value={kind} onChange={setKind} />
-        <View className="flex-row flex-wrap justify-end gap-2">
+        <Box className="flex-row flex-wrap justify-end gap-2">
           <SearchField
             label={`Search ${kind}s`}
             placeholder="Search"
@@ -71,7 +71,7 @@ export function ServicesTab() {
               onPress={() => setSheet(<CategoriesSheet onClose={close} />)}
             />
           )}
-        </View>
+        </Box>
       </Bar>
       {kind === "service" ? (
         <ServiceList search={search} onEdit={editService} onAdd={addService} />

@@ -1,8 +1,9 @@
 import { useCallback, useState } from "react";
-import { FlatList, View } from "react-native";
+import { FlatList } from "react-native";
 
 import { IconButton } from "@/components/ui/button";
 import { Overline } from "@/components/ui/card";
+import { Box } from "@/components/ui/elements";
 import { EmptyState } from "@/components/ui/empty-state";
 import { TabHeader } from "@/components/ui/headers";
 import { ListEnd } from "@/components/ui/list-end";
@@ -32,13 +33,13 @@ export function WalletTab() {
   const { items, ...paging } = transactions;
 
   const header = (
-    <View className="gap-2.5 pb-2">
+    <Box className="gap-2.5 pb-2">
       <BalanceCard balance={balance} />
       <Segmented label="Period" options={PERIODS} value={period} onChange={setPeriod} />
       <PeriodBar period={period} title={formatPeriod(day, period)} onStep={step} />
       <PeriodSummary period={period} report={report} />
       <Overline className="pt-3">Transactions</Overline>
-    </View>
+    </Box>
   );
 
   return (

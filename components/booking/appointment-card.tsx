@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { View } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
+import { Box } from "@/components/ui/elements";
 import { Text } from "@/components/ui/text";
 import { servicesSummary, vehicleWithPlate } from "@/core/names";
 import type { Appointment } from "@/core/records";
@@ -22,11 +22,11 @@ export function JobBadges({ appointment }: { appointment: Appointment }) {
   const now = useNow();
   const isOverbooked = useIsOverbooked(appointment.id);
   return (
-    <View className="shrink flex-row flex-wrap gap-1.5">
+    <Box className="shrink flex-row flex-wrap gap-1.5">
       <StatusBadge status={appointment.status} />
       {isOverdue(appointment, now) && <Badge label="Overdue" tone="bad" icon="alarm" />}
       {isOverbooked && <Badge label="Overbooked" tone="bad" icon="warning" />}
-    </View>
+    </Box>
   );
 }
 
@@ -53,14 +53,14 @@ export const AppointmentCard = memo(function AppointmentCard({
       className="gap-1 py-3"
       onPress={() => navigation.navigate("Appointment", { id: appointment.id })}
     >
-      <View className="flex-row justify-between gap-3">
+      <Box className="flex-row justify-between gap-3">
         <Text variant="row" numberOfLines={1} className="shrink">
           {leadsWith === "day" ? formatDay(dayAt(span.start, timeZone), "withYear") : clientName}
         </Text>
         <Text variant="row" tone="brand" figures>
           {money.format(appointment.totalMinor)}
         </Text>
-      </View>
+      </Box>
       {vehicle && (
         <Text variant="detail" numberOfLines={1}>
           {vehicleWithPlate(vehicle)}
@@ -69,12 +69,12 @@ export const AppointmentCard = memo(function AppointmentCard({
       <Text variant="detail" tone="muted" numberOfLines={1}>
         {servicesSummary(appointment.items)}
       </Text>
-      <View className="mt-0.5 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+      <Box className="mt-0.5 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <Text variant="strong" figures>
           {times(span)}
         </Text>
         <JobBadges appointment={appointment} />
-      </View>
+      </Box>
     </Card>
   );
 });

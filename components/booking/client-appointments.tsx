@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
-import { SectionList, View } from "react-native";
+import { SectionList } from "react-native";
 
 import { useClientHistory } from "@/components/clients/use-client-history";
 import { Overline } from "@/components/ui/card";
+import { Box } from "@/components/ui/elements";
 import { ListEnd } from "@/components/ui/list-end";
 import { useContentStyle } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
@@ -33,9 +34,9 @@ export function ClientAppointments({ clientId, header }: { clientId: string; hea
       ListHeaderComponent={header}
       renderSectionHeader={({ section }) => <Overline className="pb-2 pt-4">{section.title}</Overline>}
       renderItem={({ item }) => (
-        <View className="pb-2">
+        <Box className="pb-2">
           <AppointmentCard appointment={item} leadsWith="day" />
-        </View>
+        </Box>
       )}
       renderSectionFooter={({ section: { key, data, empty } }) => {
         if (key === "visits" && paging.remainder !== "none") return <ListEnd noun="appointments" {...paging} />;

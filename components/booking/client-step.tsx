@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { View } from "react-native";
 
 import { ClientCard, InitialsTile } from "@/components/clients/client-card";
 import { NewClientSheet } from "@/components/clients/client-sheets";
@@ -7,6 +6,7 @@ import { VehicleSheet } from "@/components/clients/vehicle-sheet";
 import { Button } from "@/components/ui/button";
 import { Card, Overline } from "@/components/ui/card";
 import { Chips } from "@/components/ui/chips";
+import { Box } from "@/components/ui/elements";
 import { EmptyState } from "@/components/ui/empty-state";
 import { List } from "@/components/ui/list";
 import { ScrollBody, useContentStyle } from "@/components/ui/screen";
@@ -129,7 +129,7 @@ function VehicleChoice({ booking, client, onChangeClient }: VehicleChoiceProps) 
         <Button label="Change" aria-label="Change the client" kind="neutral" compact onPress={onChangeClient} />
       </Card>
       <Overline className="pt-1">Vehicle</Overline>
-      <View className="gap-2">
+      <Box className="gap-2">
         <Chips
           label="Vehicle"
           options={[
@@ -140,7 +140,7 @@ function VehicleChoice({ booking, client, onChangeClient }: VehicleChoiceProps) 
           onChange={(vehicleId) => booking.advance({ vehicleId: vehicleId || null })}
         />
         <Button label="Add a vehicle" kind="outline" icon="add" onPress={() => setAdding(true)} />
-      </View>
+      </Box>
       {isAdding && (
         <VehicleSheet
           clientId={client.id}

@@ -1,6 +1,6 @@
-import { View } from "react-native";
 import { z } from "zod";
 
+import { Box } from "@/components/ui/elements";
 import { MoneyField } from "@/components/ui/money-field";
 import { FormSheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
@@ -42,14 +42,14 @@ export function CompleteSheet({ booking, onClose }: { booking: Booking; onClose:
 
   return (
     <FormSheet title="Complete the job" form={form} saveLabel="Complete" onSave={complete} onClose={onClose}>
-      <View className="items-center gap-1 rounded-2xl bg-tint p-4">
+      <Box className="items-center gap-1 rounded-2xl bg-tint p-4">
         <Text variant="display" tone="brand" figures>
           {money.format(totals.totalMinor)}
         </Text>
         <Text tone="muted" className="text-center">
           {servicesSummary(draft.items)}
         </Text>
-      </View>
+      </Box>
       <MoneyField
         label="Final price"
         hint={explanation(money.read(form.values.total).value)}

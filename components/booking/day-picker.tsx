@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
+import { Box } from "@/components/ui/elements";
 import { MonthGrid } from "@/components/ui/month-grid";
 import { PeriodBar } from "@/components/ui/period-bar";
 import { Text } from "@/components/ui/text";
@@ -54,9 +54,9 @@ export function DayPicker({ query, day, onChange }: DayPickerProps) {
         onStep={(count) => onChange(addPeriods(day, count, isMonth ? "month" : "week"))}
         onTitlePress={() => setMonth(!isMonth)}
       />
-      <View role="radiogroup" aria-label="Day" className={isMonth ? undefined : "flex-row"}>
+      <Box role="radiogroup" aria-label="Day" className={isMonth ? undefined : "flex-row"}>
         {isMonth ? <MonthGrid month={day} renderDay={cell} /> : days.map(({ date }) => cell(date))}
-      </View>
+      </Box>
     </Card>
   );
 }
@@ -95,11 +95,11 @@ function DayCell({ day, slots, isClosed, isPast, isChosen, showsWeekday, onPress
       >
         {Number(day.slice(8))}
       </Text>
-      <View className={cn("min-w-6 items-center rounded-full px-1", slots > 0 && !isChosen && "bg-good/15")}>
+      <Box className={cn("min-w-6 items-center rounded-full px-1", slots > 0 && !isChosen && "bg-good/15")}>
         <Text {...small} tone={isChosen || slots === 0 ? tone : "good"}>
           {isPast || isClosed ? "–" : slots}
         </Text>
-      </View>
+      </Box>
     </Touchable>
   );
 }

@@ -1,8 +1,9 @@
 import { useMemo } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 
 import { Figures } from "@/components/catalogue/figures";
 import { Button } from "@/components/ui/button";
+import { Box } from "@/components/ui/elements";
 import { Notice } from "@/components/ui/notice";
 import { Bar } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
@@ -23,11 +24,11 @@ export function EditorFooter({ booking }: { booking: Booking }) {
   const isReady = !nextStep || missingSteps(draft).length === 0;
   return (
     <Bar className="flex-row flex-wrap items-center justify-end gap-2 border-t border-line bg-card py-2.5 md:rounded-t-2xl">
-      <View className="min-w-[8rem] flex-1">
+      <Box className="min-w-[8rem] flex-1">
         <Figures of={{ durationMin: totals.durationMin, priceMinor: totals.totalMinor }} large testID="totals" />
         <When booking={booking} />
-      </View>
-      <View className="flex-row gap-1.5">
+      </Box>
+      <Box className="flex-row gap-1.5">
         {nextStep && (
           <Button
             label="Next"
@@ -43,7 +44,7 @@ export function EditorFooter({ booking }: { booking: Booking }) {
           busy={booking.isBusy}
           onPress={booking.save}
         />
-      </View>
+      </Box>
     </Bar>
   );
 }

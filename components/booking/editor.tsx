@@ -1,5 +1,4 @@
-import { View } from "react-native";
-
+import { Box } from "@/components/ui/elements";
 import { StackHeader } from "@/components/ui/headers";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
@@ -26,12 +25,12 @@ export function Editor({ firstDay, ...options }: BookingOptions & { firstDay?: D
         )}
       </StackHeader>
       {canMove && <StepBar booking={booking} />}
-      <View className="flex-1">
+      <Box className="flex-1">
         {step === "client" && <ClientStep booking={booking} />}
         {step === "services" && <ServicesStep items={draft.items} edit={edit} />}
         {step === "time" && <TimeStep booking={booking} firstDay={firstDay} />}
         {step === "summary" && <SummaryStep booking={booking} />}
-      </View>
+      </Box>
       {(step === "time" || step === "summary") && <TimeWarnings booking={booking} />}
       <EditorFooter booking={booking} />
     </Screen>

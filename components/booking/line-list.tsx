@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { View } from "react-native";
 
 import { DurationField } from "@/components/catalogue/duration-field";
 import { pricedSchema, pricedValues } from "@/components/catalogue/priced-form";
 import { Button } from "@/components/ui/button";
+import { Box } from "@/components/ui/elements";
 import { Icon } from "@/components/ui/icon";
 import { MoneyField } from "@/components/ui/money-field";
 import { FormSheet } from "@/components/ui/sheet";
@@ -30,7 +30,7 @@ export function LineList({ items, edit }: LineListProps) {
   const { money } = useFormats();
   const [adjusted, setAdjusted] = useState<AlikeLines>();
   return (
-    <View>
+    <Box>
       {alikeLines(items).map((lines, index) => {
         const { priceMinor, durationMin } = sumOf(lines);
         const row = "min-h-11 flex-row items-center gap-2 py-1";
@@ -49,13 +49,13 @@ export function LineList({ items, edit }: LineListProps) {
             <Icon name="edit" size={16} tone="muted" />
           </Touchable>
         ) : (
-          <View key={index} className={row}>
+          <Box key={index} className={row}>
             {content}
-          </View>
+          </Box>
         );
       })}
       {edit && adjusted && <LineSheet lines={adjusted} edit={edit} onClose={() => setAdjusted(undefined)} />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,5 @@
-import { View } from "react-native";
-
 import { Overline } from "@/components/ui/card";
+import { Box } from "@/components/ui/elements";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { groupBy } from "@/core/lists";
@@ -70,20 +69,20 @@ export function SlotGrid({ slots, durationMin, chosen, onPick }: SlotGridProps) 
       .join("\n");
 
   return [...parts].map(([part, starts]) => (
-    <View key={part} className="gap-1">
+    <Box key={part} className="gap-1">
       <Overline>{part}</Overline>
-      <View role="radiogroup" aria-label={part} className="-mx-1 flex-row flex-wrap">
+      <Box role="radiogroup" aria-label={part} className="-mx-1 flex-row flex-wrap">
         {starts.map(([index, start]) => (
-          <View key={start} className="w-1/3 flex-row p-1">
+          <Box key={start} className="w-1/3 flex-row p-1">
             <SlotPill
               time={time(start)}
               beneath={detailsOf(start, slots.freeBays[index]) || undefined}
               isChosen={start === chosen}
               onPress={() => onPick(start)}
             />
-          </View>
+          </Box>
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   ));
 }

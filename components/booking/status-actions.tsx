@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { View } from "react-native";
 
 import { Button, IconButton } from "@/components/ui/button";
 import { confirm } from "@/components/ui/dialog";
+import { Box } from "@/components/ui/elements";
 import type { Appointment, Status } from "@/core/records";
 import { useAction } from "@/hooks/use-action";
 import { useFormats } from "@/hooks/use-business";
@@ -51,13 +51,13 @@ export function StatusActions({ booking, appointment }: { booking: Booking; appo
   const minor = { kind: "neutral", compact: true, className: "grow px-2.5" } as const;
 
   return (
-    <View className="gap-2">
-      <View className="-my-1.5 flex-row items-center justify-between">
+    <Box className="gap-2">
+      <Box className="-my-1.5 flex-row items-center justify-between">
         <JobBadges appointment={appointment} />
         <IconButton icon="delete-outline" kind="round" label="Delete" className="-mr-1" onPress={() => run(remove)} />
-      </View>
+      </Box>
       {status === "scheduled" && (
-        <View className="flex-row flex-wrap gap-2">
+        <Box className="flex-row flex-wrap gap-2">
           <Button label="Complete" icon="check" className="grow" onPress={() => setCompletedVersion(version)} />
           <Button
             label="Move to…"
@@ -66,9 +66,9 @@ export function StatusActions({ booking, appointment }: { booking: Booking; appo
             className="grow"
             onPress={() => booking.setStep("time")}
           />
-        </View>
+        </Box>
       )}
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         {status === "scheduled" && (
           <Button label="Cancel job" {...minor} onPress={() => become("cancelled", "Cancelled")} />
         )}
@@ -83,10 +83,10 @@ export function StatusActions({ booking, appointment }: { booking: Booking; appo
         )}
         {status === "cancelled" && clientId && <Button label="Rebook" icon="undo" {...minor} onPress={rebook} />}
         {clientId && <Button label="Book again" icon="repeat" {...minor} onPress={bookAgain} />}
-      </View>
+      </Box>
       {completedVersion === version && (
         <CompleteSheet booking={booking} onClose={() => setCompletedVersion(undefined)} />
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,4 @@
-import { View } from "react-native";
-
+import { Box } from "@/components/ui/elements";
 import { Icon } from "@/components/ui/icon";
 import { Bar } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
@@ -17,7 +16,7 @@ export function StepBar({ booking }: { booking: Booking }) {
   const steps = booking.canEdit ? STEPS : STEPS.slice(-2);
   return (
     <Bar>
-      <View role="tablist" aria-label="Steps" className="flex-row gap-1.5">
+      <Box role="tablist" aria-label="Steps" className="flex-row gap-1.5">
         {steps.map((step) => {
           const isOpen = step === booking.step;
           const isDone = step !== "summary" && !missing.includes(step);
@@ -31,7 +30,7 @@ export function StepBar({ booking }: { booking: Booking }) {
               className="flex-1 gap-1.5 pt-1"
               onPress={() => booking.setStep(step)}
             >
-              <View
+              <Box
                 className={cn(
                   "h-1 rounded-full bg-muted/20",
                   isDone && "bg-brand/45",
@@ -39,20 +38,20 @@ export function StepBar({ booking }: { booking: Booking }) {
                   hasClash && "bg-bad",
                 )}
               />
-              <View className="flex-row items-center justify-center gap-0.5">
+              <Box className="flex-row items-center justify-center gap-0.5">
                 {isDone && (
-                  <View className="hidden min-[360px]:flex">
+                  <Box className="hidden min-[360px]:flex">
                     <Icon name={hasClash ? "warning" : "check"} size={14} tone={tone} />
-                  </View>
+                  </Box>
                 )}
                 <Text variant="label" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2} className="shrink">
                   {NAMES[step]}
                 </Text>
-              </View>
+              </Box>
             </Touchable>
           );
         })}
-      </View>
+      </Box>
     </Bar>
   );
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
 
 import { IconButton } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { Box } from "@/components/ui/elements";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -35,7 +35,7 @@ export function SummaryCard({ booking }: { booking: Booking }) {
         }
         onPress={canMove ? () => setStep("time") : undefined}
       />
-      <View className="flex-row items-center">
+      <Box className="flex-row items-center">
         <Fact
           icon="directions-car"
           title={client || base ? clientName : "Choose a client"}
@@ -51,26 +51,26 @@ export function SummaryCard({ booking }: { booking: Booking }) {
             onPress={() => navigation.navigate("Client", { id: client.id })}
           />
         )}
-      </View>
+      </Box>
 
-      <View className="mt-1.5 border-t border-line pt-1">
+      <Box className="mt-1.5 border-t border-line pt-1">
         {draft.items.length === 0 && <Fact icon="build" title="Pick services" onPress={() => setStep("services")} />}
         <LineList items={draft.items} edit={canEdit ? booking.edit : undefined} />
-      </View>
-      <View className="mt-1 gap-1 border-t border-line py-2">
+      </Box>
+      <Box className="mt-1 gap-1 border-t border-line py-2">
         {discountMinor > 0 && (
-          <View className="flex-row justify-between gap-2">
+          <Box className="flex-row justify-between gap-2">
             <Text tone="muted">Discount</Text>
             <Text figures>{money.format(-discountMinor)}</Text>
-          </View>
+          </Box>
         )}
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Box className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="section">Total</Text>
           <Text variant="heading" tone="brand" figures>
             {money.format(totals.totalMinor)}
           </Text>
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Card>
   );
 }
@@ -86,17 +86,17 @@ function Fact({ icon, title, detail, onPress }: FactProps) {
   const row = "min-h-12 shrink grow flex-row items-center gap-3 py-1";
   const content = (
     <>
-      <View className="h-8 w-8 items-center justify-center rounded-[10px] bg-brand/10">
+      <Box className="h-8 w-8 items-center justify-center rounded-[10px] bg-brand/10">
         <Icon name={icon} size={18} tone="brand" />
-      </View>
-      <View className="flex-1">
+      </Box>
+      <Box className="flex-1">
         <Text variant="strong">{title}</Text>
         {detail && (
           <Text variant="detail" tone="muted">
             {detail}
           </Text>
         )}
-      </View>
+      </Box>
     </>
   );
   return onPress ? (
@@ -104,6 +104,6 @@ function Fact({ icon, title, detail, onPress }: FactProps) {
       {content}
     </Touchable>
   ) : (
-    <View className={row}>{content}</View>
+    <Box className={row}>{content}</Box>
   );
 }

@@ -1,7 +1,7 @@
-import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
 import { Button } from "@/components/ui/button";
+import { Box } from "@/components/ui/elements";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { nearestFits } from "@/core/availability";
@@ -100,18 +100,18 @@ export function ClashNotice({ job, clash, onPick, onBookAnyway, busy }: ClashNot
 
   return (
     <Notice tone="bad" icon="warning" title={`Conflict: no bay is free ${minutes}`}>
-      <View className="-mt-1.5 pl-7">
+      <Box className="-mt-1.5 pl-7">
         {obstacles.map((obstacle, index) => (
           <Text key={index} variant="detail" numberOfLines={1}>
             {obstacle}
           </Text>
         ))}
-      </View>
-      <View className="flex-row flex-wrap gap-2">
+      </Box>
+      <Box className="flex-row flex-wrap gap-2">
         {fit("Earlier", earlier)}
         {fit("Later", later)}
         <Button label="Book anyway" kind="danger" compact className="grow px-3" busy={busy} onPress={onBookAnyway} />
-      </View>
+      </Box>
     </Notice>
   );
 }

@@ -1,8 +1,8 @@
 import { useMemo, useState } from "react";
-import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Overline } from "@/components/ui/card";
+import { Box } from "@/components/ui/elements";
 import { Notice } from "@/components/ui/notice";
 import { ScrollBody } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
@@ -50,9 +50,9 @@ export function TimeStep({ booking, firstDay }: { booking: Booking; firstDay?: D
         <Notice text="No services are picked yet, so these are all the free times. Yours is checked again when you pick them." />
       )}
       {soonest.length > 0 && (
-        <View className="gap-2">
+        <Box className="gap-2">
           <Overline>Soonest</Overline>
-          <View role="radiogroup" aria-label="Soonest" className="flex-row gap-2">
+          <Box role="radiogroup" aria-label="Soonest" className="flex-row gap-2">
             {soonest.flatMap(({ date, starts }) =>
               starts
                 .slice(0, 1)
@@ -66,13 +66,13 @@ export function TimeStep({ booking, firstDay }: { booking: Booking; firstDay?: D
                   />
                 )),
             )}
-          </View>
-        </View>
+          </Box>
+        </Box>
       )}
 
       <DayPicker query={query} day={day} onChange={showDay} />
 
-      <View className="-my-1 flex-row flex-wrap items-center justify-between">
+      <Box className="-my-1 flex-row flex-wrap items-center justify-between">
         <Text variant="section" role="heading" aria-level={2}>
           {formatDay(day, day.slice(0, 4) === today.slice(0, 4) ? "long" : "withYear")}
         </Text>
@@ -85,7 +85,7 @@ export function TimeStep({ booking, firstDay }: { booking: Booking; firstDay?: D
           className="-mr-2 px-2"
           onPress={() => setManual(!isManual)}
         />
-      </View>
+      </Box>
       {isManual && <ManualTime day={day} start={draft.start} onPick={pick} />}
 
       {slots && slots.starts.length > 0 ? (

@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { FlatList, View } from "react-native";
+import { FlatList } from "react-native";
 
 import { AppointmentCard } from "@/components/booking/appointment-card";
 import { Badge } from "@/components/ui/badge";
+import { Box } from "@/components/ui/elements";
 import { EmptyState, Loading } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
 import { Notice } from "@/components/ui/notice";
@@ -19,11 +20,11 @@ import { useListing, type Row } from "./use-listing";
 function DateBar({ day }: { day: Day }) {
   const today = useToday();
   return (
-    <View className="mt-1 rounded-[10px] bg-brand/10 px-3 py-1.5">
+    <Box className="mt-1 rounded-[10px] bg-brand/10 px-3 py-1.5">
       <Text variant="overline" tone={day === today ? "brand" : "muted"} role="heading" aria-level={2}>
         {formatDayInFull(today, day)}
       </Text>
-    </View>
+    </Box>
   );
 }
 

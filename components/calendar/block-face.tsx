@@ -1,5 +1,4 @@
-import { View } from "react-native";
-
+import { Box } from "@/components/ui/elements";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { Tone } from "@/components/ui/tones";
@@ -54,9 +53,9 @@ function SidewaysFace({ facts, width, height, mark }: BlockFaceProps) {
         <Text
           variant="tiny"
           numberOfLines={1}
-          allowFontScaling={false}
-          className="max-w-[2000px] text-[10px] leading-[14px]"
-          style={{ width: length, marginTop: (length - LINE_HEIGHT) / 2 + 2, transform: [{ rotate: "90deg" }] }}
+          maxFontSizeMultiplier={1}
+          className="max-w-[2000px] rotate-90 text-[10px] leading-[14px]"
+          style={{ width: length, marginTop: (length - LINE_HEIGHT) / 2 + 2 }}
         >
           {words.join(" · ")}
         </Text>
@@ -74,11 +73,7 @@ export function BlockFace(props: BlockFaceProps) {
   const room = Math.max(1, Math.floor((height - top) / LINE_HEIGHT));
   const lines = linesOf(facts, width, room).slice(0, room);
   const isNarrow = width < WIDTHS.words;
-  const size = isNarrow
-    ? "px-0.5 text-[10px] leading-[14px]"
-    : width < WIDTHS.facts
-      ? "px-1"
-      : "px-1.5 text-[0.75rem] leading-[0.875rem]";
+  const size = isNarrow ? "px-0.5 text-[10px] leading-[14px]" : width < WIDTHS.facts ? "px-1" : "px-1.5";
   const markTop = top + 1 + (isNarrow && room > lines.length ? lines.length * LINE_HEIGHT : 0);
 
   return (
@@ -96,9 +91,9 @@ export function BlockFace(props: BlockFaceProps) {
         </Text>
       ))}
       {mark && (
-        <View className="absolute right-0.5" style={{ top: markTop }}>
+        <Box className="absolute right-0.5" style={{ top: markTop }}>
           <Icon name={mark.icon} tone={mark.tone} size={12} />
-        </View>
+        </Box>
       )}
     </>
   );

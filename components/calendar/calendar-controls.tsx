@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
+import { Box } from "@/components/ui/elements";
 import { PeriodBar } from "@/components/ui/period-bar";
 import { Bar } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
@@ -21,15 +21,15 @@ export function CalendarControls({ place }: { place: CalendarPlace }) {
 
   return (
     <Bar className={isWide ? "flex-row items-center justify-between gap-4 pb-2" : undefined}>
-      <View className={isWide ? "w-96 flex-row gap-2" : "flex-row gap-2"}>
-        <View className="flex-1">
+      <Box className={isWide ? "w-96 flex-row gap-2" : "flex-row gap-2"}>
+        <Box className="flex-1">
           <Segmented label="View" options={VIEWS} value={view} onChange={(chosen) => show(chosen, date)} />
-        </View>
+        </Box>
         <Button label="Today" kind="neutral" compact className="rounded-xl px-3" onPress={() => show(view, today)} />
-      </View>
-      <View className={isWide ? "max-w-96 flex-1" : "-mx-2.5"}>
+      </Box>
+      <Box className={isWide ? "max-w-96 flex-1" : "-mx-2.5"}>
         <PeriodBar period={view} title={titleOf(place)} onStep={step} onTitlePress={() => setJumping(true)} />
-      </View>
+      </Box>
       {isJumping && (
         <JumpSheet date={date} today={today} onPick={(day) => show(view, day)} onClose={() => setJumping(false)} />
       )}

@@ -1,6 +1,7 @@
 import { memo } from "react";
-import { Pressable, View, type GestureResponderEvent } from "react-native";
+import { Pressable, type GestureResponderEvent } from "react-native";
 
+import { Box } from "@/components/ui/elements";
 import type { Day } from "@/core/dates";
 import type { DayLayout } from "@/core/day-layout";
 import type { Appointment } from "@/core/records";
@@ -39,10 +40,10 @@ export const DayColumn = memo(function DayColumn({ column, width, isToday, lifte
     actions.onFreeTime(agenda.day, minutesAt(pressedY(event) + TAP_SLACK));
 
   return (
-    <View style={{ width }}>
-      <View className="absolute inset-0 border-l border-muted/20">
+    <Box style={{ width }}>
+      <Box className="absolute inset-0 border-l border-muted/20">
         <DayShading agenda={agenda} isNarrow={width < 120} />
-      </View>
+      </Box>
       {/* Without a pointer there is no position to book at; the + button is the way then. */}
       <Pressable
         aria-hidden
@@ -59,6 +60,6 @@ export const DayColumn = memo(function DayColumn({ column, width, isToday, lifte
         <CountBlock key={`${box.start} ${box.left}`} box={box} onPress={() => actions.onCount(agenda.day, box.jobs)} />
       ))}
       {isToday && <NowLine />}
-    </View>
+    </Box>
   );
 });

@@ -1,6 +1,5 @@
-import { View } from "react-native";
-
 import { useParties } from "@/components/booking/use-parties";
+import { Box } from "@/components/ui/elements";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -55,14 +54,14 @@ export function DayHeading({ agenda, onBook, onJob }: DayHeadingProps) {
 
   const next = agenda.work.find(({ item, span }) => item.status === "scheduled" && span.start >= now)?.item;
   return (
-    <View className="min-h-11 flex-row items-center gap-4 px-gutter">
-      <View className="shrink gap-1 py-1">
+    <Box className="min-h-11 flex-row items-center gap-4 px-gutter">
+      <Box className="shrink gap-1 py-1">
         <Text variant="label" figures>
           {loadWords(agenda)}
         </Text>
         <LoadBar agenda={agenda} className="w-32" />
-      </View>
+      </Box>
       {next && agenda.span.start <= now && <NextJob job={next} onPress={() => onJob(next.id)} />}
-    </View>
+    </Box>
   );
 }

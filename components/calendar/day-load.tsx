@@ -1,5 +1,4 @@
-import { View } from "react-native";
-
+import { Box } from "@/components/ui/elements";
 import { Text } from "@/components/ui/text";
 import { counted } from "@/core/text";
 import { cn } from "@/lib/cn";
@@ -25,11 +24,11 @@ const NEARLY_FULL = 0.85;
 export function LoadBar({ agenda, className }: { agenda: CalendarDay; className: string }) {
   const load = agenda.knowledge === "known" ? agenda.load : null;
   return (
-    <View className={cn("h-1 overflow-hidden rounded-full", load !== null && "bg-muted/20", className)}>
+    <Box className={cn("h-1 overflow-hidden rounded-full", load !== null && "bg-muted/20", className)}>
       {load !== null && load > 0 && (
-        <View className={load < NEARLY_FULL ? "h-1 bg-brand" : "h-1 bg-caution"} style={{ width: `${load * 100}%` }} />
+        <Box className={load < NEARLY_FULL ? "h-1 bg-brand" : "h-1 bg-caution"} style={{ width: `${load * 100}%` }} />
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -37,7 +36,7 @@ export function LoadBar({ agenda, className }: { agenda: CalendarDay; className:
 export function DayNumber({ agenda, isToday }: { agenda: CalendarDay; isToday: boolean }) {
   const isOff = agenda.load === null;
   return (
-    <View className={cn("min-h-[26px] min-w-[26px] items-center justify-center rounded-full", isToday && "bg-brand")}>
+    <Box className={cn("min-h-[26px] min-w-[26px] items-center justify-center rounded-full", isToday && "bg-brand")}>
       <Text
         variant="strong"
         tone={isToday ? "onBrand" : isOff ? "muted" : "ink"}
@@ -46,6 +45,6 @@ export function DayNumber({ agenda, isToday }: { agenda: CalendarDay; isToday: b
       >
         {Number(agenda.day.slice(8))}
       </Text>
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,4 @@
-import { View } from "react-native";
-
+import { Box } from "@/components/ui/elements";
 import { Text } from "@/components/ui/text";
 import { SHORTEST_BLOCK_MIN } from "@/core/day-layout";
 import { spansOutside } from "@/core/spans";
@@ -31,7 +30,7 @@ function Band({ extent, label, avoid, className }: BandProps) {
   const labelAt = gaps.find(({ start, end }) => end - start >= SHORTEST_BLOCK_MIN) ?? extent;
   const paddingTop = pointsOf(labelAt.start - extent.start);
   return (
-    <View className={className} style={{ ...frameOf(extent), paddingTop }}>
+    <Box className={className} style={{ ...frameOf(extent), paddingTop }}>
       <Text
         variant="tiny"
         tone="muted"
@@ -41,7 +40,7 @@ function Band({ extent, label, avoid, className }: BandProps) {
       >
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -55,7 +54,7 @@ export function DayShading({ agenda, isNarrow }: { agenda: CalendarDay; isNarrow
   return (
     <>
       {spansOutside(WHOLE_DAY, open && agenda.knowledge === "known" ? [open] : []).map((closed) => (
-        <View key={closed.start} className="absolute inset-x-0 bg-muted/10" style={frameOf(closed)} />
+        <Box key={closed.start} className="absolute inset-x-0 bg-muted/10" style={frameOf(closed)} />
       ))}
       {agenda.timeOff.map((away) => (
         <Band

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
-import { View } from "react-native";
 
+import { Box } from "@/components/ui/elements";
 import type { Appointment } from "@/core/records";
 import { openingMinute, startAt } from "@/core/time-grid";
 import { useBusiness } from "@/hooks/use-business";
@@ -39,13 +39,13 @@ export function GridView({ place, agendas }: { place: CalendarPlace; agendas: Ca
 
   const [first] = agendas;
   return (
-    <View
+    <Box
       className={
         isWide
           ? "mb-3 flex-1 overflow-hidden rounded-2xl border border-line bg-card"
           : "flex-1 border-t border-line bg-card"
       }
-      style={{ marginHorizontal: isWide ? gutter : 0 }}
+      style={{ marginInline: isWide ? gutter : 0 }}
     >
       <TimeGrid
         agendas={agendas}
@@ -66,6 +66,6 @@ export function GridView({ place, agendas }: { place: CalendarPlace; agendas: Ca
         }
       />
       {crowd && <CrowdSheet jobs={crowd} onClose={() => setCrowd(undefined)} />}
-    </View>
+    </Box>
   );
 }

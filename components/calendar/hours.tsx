@@ -1,6 +1,6 @@
 import { memo } from "react";
-import { View } from "react-native";
 
+import { Box } from "@/components/ui/elements";
 import { Text } from "@/components/ui/text";
 import { minuteAt } from "@/core/zones";
 import { useBusiness } from "@/hooks/use-business";
@@ -20,7 +20,7 @@ const useMinuteNow = () => minuteAt(useNow(), useBusiness().timeZone);
 
 export const HourLines = memo(function HourLines() {
   return HOURS.map((hour) => (
-    <View
+    <Box
       key={hour}
       testID={`hour-${hour}`}
       className="absolute right-0 h-px bg-muted/20"
@@ -34,7 +34,7 @@ const HourLabel = memo(function HourLabel({ hour }: { hour: number }) {
     <Text
       tone="muted"
       figures
-      allowFontScaling={false}
+      maxFontSizeMultiplier={1}
       className={`absolute inset-x-0 pr-1 text-right ${LABEL_TEXT}`}
       style={{ top: labelTop(hour * 60) }}
     >
@@ -48,26 +48,26 @@ export const HourLabels = memo(function HourLabels({ showsNow }: { showsNow: boo
   const minute = useMinuteNow();
   const isClear = (hour: number) => !showsNow || Math.abs(labelTop(hour * 60) - labelTop(minute)) >= LABEL_HEIGHT;
   return (
-    <View aria-hidden className="absolute inset-y-0 left-0" style={{ width: AXIS_WIDTH }}>
+    <Box aria-hidden className="absolute inset-y-0 left-0" style={{ width: AXIS_WIDTH }}>
       {HOURS.filter(isClear).map((hour) => (
         <HourLabel key={hour} hour={hour} />
       ))}
       {showsNow && (
-        <View
+        <Box
           className="absolute left-0.5 right-0 items-center rounded-full bg-bad-ink"
           style={{ top: labelTop(minute) }}
         >
-          <Text variant="tiny" tone="onBrand" figures allowFontScaling={false} className={LABEL_TEXT}>
+          <Text variant="tiny" tone="onBrand" figures maxFontSizeMultiplier={1} className={LABEL_TEXT}>
             {formatClock(minute).split(" ")[0]}
           </Text>
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 });
 
 /** Crosses today's column and its blocks, whose text shows through it. */
 export function NowLine() {
   const top = pointsOf(useMinuteNow()) - 1;
-  return <View testID="now-line" className="pointer-events-none absolute inset-x-0 h-0.5 bg-bad/50" style={{ top }} />;
+  return <Box testID="now-line" className="pointer-events-none absolute inset-x-0 h-0.5 bg-bad/50" style={{ top }} />;
 }

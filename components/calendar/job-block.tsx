@@ -1,12 +1,12 @@
 import { memo } from "react";
-import { Pressable, View } from "react-native";
 
 import { STATUS_LOOK } from "@/components/booking/status-look";
 import { useIsOverbooked } from "@/components/booking/use-overbooked";
 import { useParties } from "@/components/booking/use-parties";
+import { Box, Press } from "@/components/ui/elements";
 import { Text } from "@/components/ui/text";
 import { isInWorkshop } from "@/core/agenda";
-import type { Block, Box, Count } from "@/core/day-layout";
+import type { Block, Count } from "@/core/day-layout";
 import { servicesSummary, vehicleWithPlate } from "@/core/names";
 import type { Status } from "@/core/records";
 import { STATUS_NAMES } from "@/core/statuses";
@@ -31,7 +31,7 @@ const OVERBOOKED = { icon: "warning", tone: "bad" } as const;
 const MOVE_ACTIONS = [{ name: "move", label: "Move to…" }];
 
 /** A box less the hairline that parts it from its neighbours. */
-function styleOf(box: Box) {
+function styleOf(box: Block | Count) {
   const { top, height } = frameOf(box);
   return { top: top + 1, height: height - 1, left: box.left + 1, width: box.width - 1 };
 }
@@ -61,7 +61,7 @@ export const JobBlock = memo(function JobBlock({ box, isLifted, onOpen }: JobBlo
   ];
 
   return (
-    <Pressable
+    <Press
       role="button"
       testID={`block-${job.id}`}
       aria-label={spoken.filter(Boolean).join(", ")}
@@ -72,7 +72,7 @@ export const JobBlock = memo(function JobBlock({ box, isLifted, onOpen }: JobBlo
       style={style}
     >
       {/* A line that large text pushes past the bottom wraps out of sight, instead of being cut in half. */}
-      <View
+      <Box
         className={cn(
           "flex-1 overflow-hidden",
           SURFACES[job.status],
@@ -87,8 +87,8 @@ export const JobBlock = memo(function JobBlock({ box, isLifted, onOpen }: JobBlo
           height={style.height}
           mark={isOverbooked ? OVERBOOKED : isScheduled ? undefined : STATUS_LOOK[job.status]}
         />
-      </View>
-    </Pressable>
+      </Box>
+    </Press>
   );
 });
 
@@ -96,16 +96,16 @@ export const JobBlock = memo(function JobBlock({ box, isLifted, onOpen }: JobBlo
 export function CountBlock({ box, onPress }: { box: Count; onPress: () => void }) {
   const count = box.jobs.length;
   return (
-    <Pressable
+    <Press
       role="button"
       aria-label={`${counted(count, "more job")} from ${formatClock(box.start)}`}
       onPress={onPress}
       className="absolute items-center overflow-hidden rounded-[3px] bg-muted/20 active:opacity-60"
       style={styleOf(box)}
     >
-      <Text variant="tiny" allowFontScaling={false} className="text-[10px] leading-[15px] tracking-tighter">
+      <Text variant="tiny" maxFontSizeMultiplier={1} className="text-[10px] leading-[15px] tracking-tighter">
         {box.width > (count > 9 ? 19 : 12.5) ? `+${count}` : count}
       </Text>
-    </Pressable>
+    </Press>
   );
 }

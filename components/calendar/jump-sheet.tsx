@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { View } from "react-native";
 
+import { Box } from "@/components/ui/elements";
 import { MonthGrid } from "@/components/ui/month-grid";
 import { PeriodBar } from "@/components/ui/period-bar";
 import { Sheet } from "@/components/ui/sheet";
@@ -27,16 +27,16 @@ export function JumpSheet({ date, today, onPick, onClose }: JumpSheetProps) {
 
   return (
     <Sheet title="Go to a date" onClose={onClose}>
-      <View className="-mx-2.5 flex-row flex-wrap justify-between">
-        <View className="min-w-[156px] grow">
+      <Box className="-mx-2.5 flex-row flex-wrap justify-between">
+        <Box className="min-w-[156px] grow">
           <PeriodBar period="month" title={formatDay(month, "month").slice(0, 3)} onStep={stepBy("month")} />
-        </View>
-        <View className="grow">
+        </Box>
+        <Box className="grow">
           <PeriodBar period="year" title={month.slice(0, 4)} onStep={stepBy("year")} />
-        </View>
-      </View>
+        </Box>
+      </Box>
       {/* Room for six weeks, so that the arrows stay under the thumb from month to month. */}
-      <View className="min-h-[284px]">
+      <Box className="min-h-[284px]">
         <MonthGrid
           month={month}
           renderDay={(day) => (
@@ -58,7 +58,7 @@ export function JumpSheet({ date, today, onPick, onClose }: JumpSheetProps) {
             </Touchable>
           )}
         />
-      </View>
+      </Box>
     </Sheet>
   );
 }

@@ -1,6 +1,5 @@
-import { View } from "react-native";
-
 import { useTimeCheck } from "@/components/booking/time-check";
+import { Box } from "@/components/ui/elements";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { atLeastTappable } from "@/core/day-layout";
@@ -25,7 +24,7 @@ export function LiftedBlock({ move, board }: { move: Move; board: Board }) {
   return columns.map(
     ({ agenda }, index) =>
       overlaps(agenda.span, span) && (
-        <View
+        <Box
           key={agenda.day}
           testID={isClash ? "lifted-clash" : "lifted"}
           className={cn(
@@ -38,10 +37,10 @@ export function LiftedBlock({ move, board }: { move: Move; board: Board }) {
             width: columnWidth - 1,
           }}
         >
-          <Text variant="tiny" tone="onBrand" figures allowFontScaling={false} className="leading-4">
+          <Text variant="tiny" tone="onBrand" figures maxFontSizeMultiplier={1} className="leading-4">
             {columnWidth > 120 ? formats.times(span) : formats.time(span.start)}
           </Text>
-        </View>
+        </Box>
       ),
   );
 }
@@ -51,7 +50,7 @@ export function DragReadout({ move }: { move: Move }) {
   const { dayAndTime, end } = useFormats();
   const { span, isClash } = useLanding(move);
   return (
-    <View
+    <Box
       role="status"
       className={cn(
         "pointer-events-none absolute inset-0 flex-row items-center justify-center gap-1.5 px-2",
@@ -62,6 +61,6 @@ export function DragReadout({ move }: { move: Move }) {
       <Text variant="strong" tone="onBrand" figures numberOfLines={2} className="shrink text-center">
         {`${dayAndTime(span.start)} – ${end(span)}${isClash ? " · No bay free" : ""}`}
       </Text>
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import { memo } from "react";
-import { View } from "react-native";
 
 import { STATUS_LOOK } from "@/components/booking/status-look";
+import { Box } from "@/components/ui/elements";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { TINTS } from "@/components/ui/tones";
@@ -38,17 +38,17 @@ export const MonthCell = memo(function MonthCell({ agenda, isToday, isChosen, is
       onPress={() => onChoose(agenda.day)}
     >
       <DayNumber agenda={agenda} isToday={isToday} />
-      <View className="mb-0.5 min-h-3.5 flex-row flex-wrap items-center justify-center gap-x-px">
+      <Box className="mb-0.5 min-h-3.5 flex-row flex-wrap items-center justify-center gap-x-px">
         {agenda.timeOff.length > 0 && <Icon name="beach-access" size={11} tone="caution" />}
         {statuses.map((status) => (
-          <View key={status} className={cn("h-[5px] w-[5px] rounded-full", TINTS[STATUS_LOOK[status].tone].solid)} />
+          <Box key={status} className={cn("h-[5px] w-[5px] rounded-full", TINTS[STATUS_LOOK[status].tone].solid)} />
         ))}
         {count !== "" && (
           <Text variant="tiny" tone="muted" maxFontSizeMultiplier={1.2} className="pl-px">
             {count}
           </Text>
         )}
-      </View>
+      </Box>
       <LoadBar agenda={agenda} className={agenda.work.length > 0 ? "w-2/3" : "w-0"} />
     </Touchable>
   );

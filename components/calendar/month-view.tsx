@@ -1,9 +1,10 @@
 import { useCallback } from "react";
-import { FlatList, ScrollView, View } from "react-native";
+import { FlatList, ScrollView } from "react-native";
 
 import { AppointmentCard } from "@/components/booking/appointment-card";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { Box } from "@/components/ui/elements";
 import { MonthGrid } from "@/components/ui/month-grid";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
@@ -22,17 +23,17 @@ function ChosenDayHeading({ agenda, onOpen }: { agenda: CalendarDay; onOpen: () 
   const { dayAndTime, end } = useFormats();
   return (
     <>
-      <View className="flex-row items-center justify-between gap-2">
-        <View className="shrink">
+      <Box className="flex-row items-center justify-between gap-2">
+        <Box className="shrink">
           <Text variant="section" role="heading" aria-level={2}>
             {formatDay(agenda.day, "long")}
           </Text>
           <Text variant="caption" tone="muted">
             {loadWords(agenda)}
           </Text>
-        </View>
+        </Box>
         <Button label="Open day" kind="plain" compact className="-mr-2 px-2" onPress={onOpen} />
-      </View>
+      </Box>
       {agenda.timeOff.map(({ item, span }) => (
         <Notice
           key={item.id}
@@ -75,10 +76,10 @@ export function MonthView({ place, agendas }: { place: CalendarPlace; agendas: C
       initialNumToRender={isWide ? 8 : 4}
       contentContainerStyle={{ gap: 8, paddingHorizontal: isWide ? 0 : gutter, paddingBottom: CLEAR_OF_ADD_BUTTON }}
       ListHeaderComponent={
-        <View className="gap-2">
+        <Box className="gap-2">
           {!isWide && month}
           <ChosenDayHeading agenda={chosen} onOpen={() => show("day", date)} />
-        </View>
+        </Box>
       }
       ListEmptyComponent={
         chosen.knowledge === "known" ? <Button label={NO_APPOINTMENTS} kind="neutral" onPress={book} /> : null
@@ -88,11 +89,11 @@ export function MonthView({ place, agendas }: { place: CalendarPlace; agendas: C
 
   if (!isWide) return cards;
   return (
-    <View className="flex-1 flex-row gap-6" style={{ paddingHorizontal: gutter }}>
-      <View className="flex-[3]">
+    <Box className="flex-1 flex-row gap-6" style={{ paddingInline: gutter }}>
+      <Box className="flex-[3]">
         <ScrollView>{month}</ScrollView>
-      </View>
-      <View className="flex-[2]">{cards}</View>
-    </View>
+      </Box>
+      <Box className="flex-[2]">{cards}</Box>
+    </Box>
   );
 }

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
 
 import { ClashNotice, TimeNotices, useTimeCheck } from "@/components/booking/time-check";
 import { useIsOverbooked } from "@/components/booking/use-overbooked";
 import { useParties } from "@/components/booking/use-parties";
 import { Button } from "@/components/ui/button";
+import { Box } from "@/components/ui/elements";
 import { Icon } from "@/components/ui/icon";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
@@ -27,7 +27,7 @@ function When({ span, isNew }: { span: Span; isNew?: boolean }) {
   const { timeZone } = useBusiness();
   const { time, end } = useFormats();
   return (
-    <View className={isNew ? "flex-1 rounded-xl bg-brand/10 p-3" : "flex-1 rounded-xl border border-line p-3"}>
+    <Box className={isNew ? "flex-1 rounded-xl bg-brand/10 p-3" : "flex-1 rounded-xl border border-line p-3"}>
       <Text variant="label" tone={isNew ? "brand" : "muted"}>
         {formatDay(dayAt(span.start, timeZone))}
       </Text>
@@ -37,7 +37,7 @@ function When({ span, isNew }: { span: Span; isNew?: boolean }) {
       <Text variant="caption" tone="muted" figures>
         until {end(span)}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -79,20 +79,20 @@ export function MoveSheet({ move: { job, start }, onChange }: MoveSheetProps) {
       title="Move this appointment?"
       onClose={close}
       footer={
-        <View className="flex-row flex-wrap gap-2">
+        <Box className="flex-row flex-wrap gap-2">
           <Button label="Move to…" kind="neutral" className="grow" onPress={chooseSlot} />
           {!clash && <Button label="Move" busy={isBusy} className="min-w-32 grow-[3]" onPress={() => save(false)} />}
-        </View>
+        </Box>
       }
     >
       <Text tone="muted">{vehicle ? `${vehicleWithPlate(vehicle)} · ${clientName}` : clientName}</Text>
-      <View className="flex-row items-stretch gap-2">
+      <Box className="flex-row items-stretch gap-2">
         <When span={spanOf(job)} />
-        <View role="img" aria-label="to" className="justify-center">
+        <Box role="img" aria-label="to" className="justify-center">
           <Icon name="arrow-forward" tone="muted" />
-        </View>
+        </Box>
         <When span={spanFrom(start, job.durationMin)} isNew />
-      </View>
+      </Box>
       <TimeNotices notices={notices} />
       {clash && (
         <ClashNotice

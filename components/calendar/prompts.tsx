@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
+import { Box } from "@/components/ui/elements";
 import { Notice } from "@/components/ui/notice";
 import { Bar } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
@@ -15,20 +15,20 @@ export function ServicesPrompt() {
   if (hasServices) return null;
   return (
     <Bar className="pb-1.5">
-      <View className="flex-row items-center gap-2 rounded-[14px] border border-brand/25 bg-brand/10 py-1 pl-3 pr-1">
-        <View className="flex-1">
+      <Box className="flex-row items-center gap-2 rounded-[14px] border border-brand/25 bg-brand/10 py-1 pl-3 pr-1">
+        <Box className="flex-1">
           <Text variant="strong">Add your services first</Text>
           <Text variant="caption" tone="muted">
             They price and time each job.
           </Text>
-        </View>
+        </Box>
         <Button
           label="Add services"
           compact
           className="px-3"
           onPress={() => navigation.navigate("Tabs", { screen: "Services" })}
         />
-      </View>
+      </Box>
     </Bar>
   );
 }

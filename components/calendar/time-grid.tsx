@@ -1,6 +1,7 @@
 import { useLayoutEffect, useMemo, useState, type ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 
+import { Box } from "@/components/ui/elements";
 import type { Day } from "@/core/dates";
 import { layOutDay } from "@/core/day-layout";
 import { DAY_MINUTES } from "@/core/time-grid";
@@ -53,10 +54,10 @@ export function TimeGrid({ agendas, today, columnWidth, topMinute, heading, acti
 
   return (
     <>
-      <View className="border-b border-muted/20">
+      <Box className="border-b border-muted/20">
         {heading}
         {lifted && <DragReadout move={lifted} />}
-      </View>
+      </Box>
       <ScrollView {...scroller.props} role="group" aria-label="Hours" tabIndex={0} showsVerticalScrollIndicator={false}>
         <GestureSurface onSwipe={onSwipe} drags={drags} style={SURFACE}>
           <HourLines />

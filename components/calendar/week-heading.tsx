@@ -1,5 +1,4 @@
-import { View } from "react-native";
-
+import { Box } from "@/components/ui/elements";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { Day } from "@/core/dates";
@@ -21,7 +20,7 @@ interface WeekHeadingProps {
 /** Each day's date and load. A heading opens its day. */
 export function WeekHeading({ agendas, today, columnWidth, onDay }: WeekHeadingProps) {
   return (
-    <View className="flex-row" style={{ paddingLeft: AXIS_WIDTH }}>
+    <Box className="flex-row" style={{ paddingLeft: AXIS_WIDTH }}>
       {agendas.map((agenda, index) => (
         <Touchable
           // The headings stay mounted from week to week.
@@ -42,6 +41,6 @@ export function WeekHeading({ agendas, today, columnWidth, onDay }: WeekHeadingP
           )}
         </Touchable>
       ))}
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { View } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
 import { Button, IconButton } from "@/components/ui/button";
+import { Box } from "@/components/ui/elements";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -36,9 +36,9 @@ export function CategoriesSheet({ onClose }: { onClose: () => void }) {
           ? "Tap one to rename or delete it. Services are listed in this order."
           : "Categories group your services, such as Brakes or Tyres."}
       </Text>
-      <View>
+      <Box>
         {sections.map(({ category, services }, place) => (
-          <View key={category.id} className="flex-row items-center border-t border-line py-1">
+          <Box key={category.id} className="flex-row items-center border-t border-line py-1">
             <Touchable
               aria-label={`Edit ${category.name}`}
               className="flex-1 flex-row items-center gap-2"
@@ -63,9 +63,9 @@ export function CategoriesSheet({ onClose }: { onClose: () => void }) {
               disabled={place === sections.length - 1}
               onPress={() => run(() => move(place, place + 1))}
             />
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
       {editing && <CategorySheet category={editing.category} onClose={() => setEditing(undefined)} />}
     </Sheet>
   );

@@ -1,6 +1,7 @@
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 
 import { Chips } from "@/components/ui/chips";
+import { Box } from "@/components/ui/elements";
 import { TextField, type TextFieldProps } from "@/components/ui/text-field";
 import type { Category } from "@/core/records";
 import { createRecord } from "@/lib/api/writes";
@@ -33,7 +34,7 @@ export function CategoryField({ label = "Category", except, ...field }: Category
     .filter(({ id }) => id !== except?.id);
   const chosen = categoryNamed(field.value);
   return (
-    <View className="gap-1">
+    <Box className="gap-1">
       <TextField
         label={label}
         placeholder={categories.length > 0 ? "Pick one, or type a new one" : "Such as Brakes or Tyres"}
@@ -51,6 +52,6 @@ export function CategoryField({ label = "Category", except, ...field }: Category
           />
         </ScrollView>
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,5 @@
-import { View } from "react-native";
-
 import { Chips } from "@/components/ui/chips";
+import { Box } from "@/components/ui/elements";
 import { TextField, type TextFieldProps } from "@/components/ui/text-field";
 import { formatDuration, readDuration } from "@/core/durations";
 
@@ -15,7 +14,7 @@ interface DurationFieldProps extends Omit<TextFieldProps, "label"> {
 
 export function DurationField({ onChip, ...field }: DurationFieldProps) {
   return (
-    <View className="gap-1">
+    <Box className="gap-1">
       <TextField
         label="Duration"
         placeholder="45, or 1h30"
@@ -31,6 +30,6 @@ export function DurationField({ onChip, ...field }: DurationFieldProps) {
         value={readDuration(field.value).value}
         onChange={onChip ?? ((minutes) => field.onChangeText(formatDuration(minutes)))}
       />
-    </View>
+    </Box>
   );
 }

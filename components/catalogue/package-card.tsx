@@ -1,6 +1,5 @@
-import { View } from "react-native";
-
 import { Card } from "@/components/ui/card";
+import { Box } from "@/components/ui/elements";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { listOfNames } from "@/core/names";
@@ -30,13 +29,13 @@ export function PackageCard({ bundle, isPicked, onPress }: PackageCardProps) {
       className="flex-row items-center gap-3 py-2.5"
       onPress={onPress}
     >
-      <View className="flex-1 gap-0.5">
+      <Box className="flex-1 gap-0.5">
         <Text variant="row">{bundle.name}</Text>
         <Text variant="detail" tone="muted" numberOfLines={isChoice ? 1 : 3}>
           {contents}
         </Text>
         <Figures of={bundle} />
-      </View>
+      </Box>
       <Icon name={isChoice ? choiceIcon : "chevron-right"} size={26} tone={isChoice ? "brand" : "muted"} />
     </Card>
   );

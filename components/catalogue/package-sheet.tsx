@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { View } from "react-native";
 
 import { Overline } from "@/components/ui/card";
 import { DeleteButton } from "@/components/ui/delete-button";
+import { Box } from "@/components/ui/elements";
 import { List } from "@/components/ui/list";
 import { FormSheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
@@ -65,12 +65,12 @@ export function PackageSheet({ bundle, onClose }: { bundle?: Package; onClose: (
       }
     >
       <TextField label="Name" placeholder="Such as Winter check" autoFocus={!bundle} {...form.field("name")} />
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <Box className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text tone={form.errors.serviceIds ? "bad" : "muted"}>
           {form.errors.serviceIds ?? counted(lines.length, "service")}
         </Text>
         <Figures of={sumOf(lines)} large testID="package-total" />
-      </View>
+      </Box>
       <SearchField label="Search services" value={search} onChange={setSearch} />
       <List
         rows={groups.flatMap(({ key, title, services: own }) => [

@@ -1,6 +1,6 @@
 import { memo } from "react";
-import { View } from "react-native";
 
+import { Box } from "@/components/ui/elements";
 import { Icon } from "@/components/ui/icon";
 import { Stepper } from "@/components/ui/stepper";
 import { Text } from "@/components/ui/text";
@@ -22,7 +22,7 @@ interface ServiceChoiceProps {
 export const ServiceChoice = memo(function ServiceChoice({ service, count, quoted, onCount }: ServiceChoiceProps) {
   const isPicked = count > 0;
   return (
-    <View className="justify-center rounded-2xl bg-card">
+    <Box className="justify-center rounded-2xl bg-card">
       <Touchable
         role="checkbox"
         aria-checked={isPicked}
@@ -35,21 +35,21 @@ export const ServiceChoice = memo(function ServiceChoice({ service, count, quote
         <Text variant="row">{service.name}</Text>
         <Figures of={quoted ?? service} />
         {!isPicked && (
-          <View className="absolute right-3.5">
+          <Box className="absolute right-3.5">
             <Icon name="add-circle-outline" size={26} tone="brand" />
-          </View>
+          </Box>
         )}
       </Touchable>
       {isPicked && (
-        <View className="absolute right-1">
+        <Box className="absolute right-1">
           <Stepper
             label={service.name}
             value={count}
             onLess={() => onCount(service, count - 1)}
             onMore={() => onCount(service, count + 1)}
           />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 });

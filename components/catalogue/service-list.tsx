@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { View } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
 import { Button, IconButton } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { Box } from "@/components/ui/elements";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
 import { List } from "@/components/ui/list";
@@ -89,7 +89,7 @@ interface HeadingProps {
 
 function Heading({ title, count, isOpen, onToggle, onAdd }: HeadingProps) {
   return (
-    <View className="-mb-1.5 flex-row items-center">
+    <Box className="-mb-1.5 flex-row items-center">
       <Touchable aria-expanded={isOpen} className="flex-1 flex-row items-center gap-1.5" onPress={onToggle}>
         <Icon name={isOpen ? "expand-more" : "chevron-right"} tone="muted" />
         <Text variant="overline" tone="muted" className="shrink">
@@ -98,7 +98,7 @@ function Heading({ title, count, isOpen, onToggle, onAdd }: HeadingProps) {
         <Badge label={count} />
       </Touchable>
       {onAdd && <IconButton icon="add" label={`Add to ${title}`} onPress={onAdd} />}
-    </View>
+    </Box>
   );
 }
 
@@ -114,12 +114,12 @@ function InactiveRow({ service, onEdit }: { service: Service; onEdit: (service: 
 
   return (
     <Card edge="muted" className="flex-row items-center gap-2 py-2 pr-2.5">
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text variant="row" tone="muted">
           {service.name}
         </Text>
         <Figures of={service} />
-      </View>
+      </Box>
       <Button
         label="Restore"
         aria-label={`Restore ${service.name}`}

@@ -1,7 +1,7 @@
 import { memo } from "react";
-import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
+import { Box } from "@/components/ui/elements";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { formatDuration } from "@/core/durations";
@@ -23,30 +23,30 @@ export const ServiceRow = memo(function ServiceRow({ service, onEdit }: ServiceR
       <Touchable className="min-w-[6rem] flex-1 justify-center py-1" onPress={() => onEdit(service)}>
         <Text variant="row">{service.name}</Text>
       </Touchable>
-      <View className="flex-row gap-1.5">
+      <Box className="flex-row gap-1.5">
         <Touchable
           aria-label={`Duration of ${service.name}: ${duration}`}
           className="min-w-11 justify-center"
           onPress={() => onEdit(service, "durationMin")}
         >
-          <View className="rounded-[10px] bg-muted/10 px-2.5 py-1.5">
+          <Box className="rounded-[10px] bg-muted/10 px-2.5 py-1.5">
             <Text variant="detail" figures className="text-center">
               {duration}
             </Text>
-          </View>
+          </Box>
         </Touchable>
         <Touchable
           aria-label={`Price of ${service.name}: ${price}`}
           className="min-w-[76px] justify-center"
           onPress={() => onEdit(service, "priceMinor")}
         >
-          <View className="rounded-[10px] bg-brand/10 px-2.5 py-[5px]">
+          <Box className="rounded-[10px] bg-brand/10 px-2.5 py-[5px]">
             <Text variant="strong" tone="brand" figures className="text-center">
               {price}
             </Text>
-          </View>
+          </Box>
         </Touchable>
-      </View>
+      </Box>
     </Card>
   );
 });

@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
+import { Box } from "@/components/ui/elements";
 import { MoneyField } from "@/components/ui/money-field";
 import { FormSheet } from "@/components/ui/sheet";
 import { TextField } from "@/components/ui/text-field";
@@ -75,7 +75,7 @@ export function ServiceSheet({ service, preset, onSaved, onClose }: ServiceSheet
         !opened && <Button label="Save and add another" kind="outline" onPress={() => save(startAnother)} />
       }
     >
-      <View className="flex-row flex-wrap gap-x-2.5 gap-y-3.5">
+      <Box className="flex-row flex-wrap gap-x-2.5 gap-y-3.5">
         <TextField
           label="Name"
           placeholder="Such as Oil change"
@@ -86,14 +86,14 @@ export function ServiceSheet({ service, preset, onSaved, onClose }: ServiceSheet
           {...form.field("name")}
         />
         <MoneyField label="Price" className="min-w-[7rem] flex-1" {...form.field("priceMinor")} />
-      </View>
+      </Box>
       <DurationField {...form.field("durationMin")} />
       <CategoryField {...form.field("category")} />
       {opened?.active && (
-        <View className="flex-row flex-wrap gap-2">
+        <Box className="flex-row flex-wrap gap-2">
           <Button label="Duplicate" kind="neutral" icon="content-copy" compact onPress={duplicate} />
           <DeleteServiceButton service={opened} onDeleted={onClose} />
-        </View>
+        </Box>
       )}
     </FormSheet>
   );

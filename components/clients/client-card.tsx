@@ -1,7 +1,7 @@
 import { memo } from "react";
-import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
+import { Box } from "@/components/ui/elements";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { initialsOf, vehicleWithPlate } from "@/core/names";
@@ -11,11 +11,11 @@ import { useCache } from "@/lib/cache/store";
 
 export function InitialsTile({ name }: { name: string }) {
   return (
-    <View aria-hidden className="h-11 w-11 items-center justify-center rounded-[14px] bg-brand/10">
+    <Box aria-hidden className="h-11 w-11 items-center justify-center rounded-[14px] bg-brand/10">
       <Text variant="strong" tone="brand" maxFontSizeMultiplier={1.3}>
         {initialsOf(name)}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -30,7 +30,7 @@ export const ClientCard = memo(function ClientCard({ client, onPress }: ClientCa
   return (
     <Card className="flex-row items-center gap-3 p-3" onPress={() => onPress(client)}>
       <InitialsTile name={client.name} />
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text variant="row" numberOfLines={1}>
           {client.name}
         </Text>
@@ -39,7 +39,7 @@ export const ClientCard = memo(function ClientCard({ client, onPress }: ClientCa
             {details}
           </Text>
         )}
-      </View>
+      </Box>
       <Icon name="chevron-right" tone="muted" />
     </Card>
   );

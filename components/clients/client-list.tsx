@@ -1,6 +1,7 @@
 import { memo, useCallback, useEffect, useMemo, useRef } from "react";
-import { FlatList, View } from "react-native";
+import { FlatList } from "react-native";
 
+import { Box } from "@/components/ui/elements";
 import { EmptyState } from "@/components/ui/empty-state";
 import { useContentStyle } from "@/components/ui/screen";
 import type { Client } from "@/core/records";
@@ -25,9 +26,9 @@ export const ClientList = memo(function ClientList({ search, onOpen, onAdd }: Cl
 
   const renderItem = useCallback(
     ({ item }: { item: Client }) => (
-      <View className="pb-2">
+      <Box className="pb-2">
         <ClientCard client={item} onPress={onOpen} />
-      </View>
+      </Box>
     ),
     [onOpen],
   );

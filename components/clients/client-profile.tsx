@@ -1,6 +1,7 @@
-import { Linking, View } from "react-native";
+import { Linking } from "react-native";
 
 import { Card } from "@/components/ui/card";
+import { Box } from "@/components/ui/elements";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -37,19 +38,19 @@ function ContactLink({ verb, icon, text, url }: ContactLinkProps) {
 
 function Fact({ label, value, hint }: { label: string; value: string; hint?: string }) {
   return (
-    <View accessible className="gap-1">
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+    <Box accessible className="gap-1">
+      <Box className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text tone="muted">{label}</Text>
         <Text variant="row" figures>
           {value}
         </Text>
-      </View>
+      </Box>
       {hint && (
         <Text variant="caption" tone="muted">
           {hint}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -72,23 +73,23 @@ export function ClientProfile({ client }: { client: Client }) {
   const call = phone && callLink(phone);
   return (
     <Card className="gap-3 p-4">
-      <View className="flex-row items-center gap-3">
+      <Box className="flex-row items-center gap-3">
         <InitialsTile name={name} />
         <Text variant="heading" role="heading" aria-level={2} className="min-w-0 flex-1">
           {name}
         </Text>
-      </View>
+      </Box>
       {(phone || email) && (
-        <View className="gap-2">
+        <Box className="gap-2">
           {phone && (call ? <ContactLink verb="Call" icon="call" text={phone} url={call} /> : <Text>{phone}</Text>)}
           {email && <ContactLink verb="Write to" icon="mail" text={email} url={writeLink(email)} />}
-        </View>
+        </Box>
       )}
       {note && <Text selectable>{note}</Text>}
-      <View className="gap-2 border-t border-line pt-3">
+      <Box className="gap-2 border-t border-line pt-3">
         <LifetimeSpend clientId={id} />
         <Fact label="Email reminders" {...remindersOf(client)} />
-      </View>
+      </Box>
     </Card>
   );
 }

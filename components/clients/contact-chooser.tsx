@@ -1,7 +1,8 @@
 import { useCallback, useMemo, useState, type ReactNode } from "react";
-import { FlatList, View } from "react-native";
+import { FlatList } from "react-native";
 
 import { Button } from "@/components/ui/button";
+import { Box } from "@/components/ui/elements";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Progress } from "@/components/ui/progress";
 import { Bar, ScrollBody, useContentStyle } from "@/components/ui/screen";
@@ -74,7 +75,7 @@ export function ContactChooser({ contacts, notice, onImported }: ContactChooserP
     <>
       <Bar>
         <SearchField label="Search contacts" value={search} onChange={setSearch} />
-        <View className="flex-row items-center justify-between gap-2">
+        <Box className="flex-row items-center justify-between gap-2">
           <Text variant="detail" tone="muted" className="shrink">
             {counted(listed.length, "contact")}
             {leftOut > 0 && `, ${leftOut} skipped as known or empty`}
@@ -88,7 +89,7 @@ export function ContactChooser({ contacts, notice, onImported }: ContactChooserP
               onPress={() => setChosenIds(toggled(chosenIds, listedIds))}
             />
           )}
-        </View>
+        </Box>
       </Bar>
       <FlatList
         data={listed}
@@ -99,7 +100,7 @@ export function ContactChooser({ contacts, notice, onImported }: ContactChooserP
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
-        ListHeaderComponent={notice ? <View className="pb-2">{notice}</View> : null}
+        ListHeaderComponent={notice ? <Box className="pb-2">{notice}</Box> : null}
         ListEmptyComponent={
           <EmptyState icon="search-off" title="No contact found" hint="Try another name or number." />
         }

@@ -1,7 +1,7 @@
 import { memo } from "react";
-import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
+import { Box } from "@/components/ui/elements";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import type { Newcomer } from "@/core/contacts";
@@ -24,14 +24,14 @@ export const ContactRow = memo(function ContactRow({ newcomer, isChosen, onToggl
       onPress={() => onToggle(newcomer.contact.id)}
     >
       <Icon name={isChosen ? "check-box" : "check-box-outline-blank"} size={24} tone={isChosen ? "brand" : "muted"} />
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text variant="row" numberOfLines={1}>
           {name}
         </Text>
         <Text variant="detail" tone="muted" numberOfLines={1}>
           {[phone, email].filter(Boolean).join(" · ") || "No phone or email"}
         </Text>
-      </View>
+      </Box>
     </Card>
   );
 });

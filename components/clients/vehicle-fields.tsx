@@ -1,5 +1,4 @@
-import { View } from "react-native";
-
+import { Box } from "@/components/ui/elements";
 import { TextField } from "@/components/ui/text-field";
 import type { Vehicle } from "@/core/records";
 import { vehicleSchema } from "@/core/schemas/clients";
@@ -28,7 +27,7 @@ export function VehicleFields({ form: { field, focus }, autoFocus }: VehicleFiel
   const common = { className: "flex-1", autoCorrect: false, enterKeyHint: "next" } as const;
   return (
     <>
-      <View className="flex-row gap-2.5">
+      <Box className="flex-row gap-2.5">
         <TextField
           label="Make"
           autoFocus={autoFocus}
@@ -37,8 +36,8 @@ export function VehicleFields({ form: { field, focus }, autoFocus }: VehicleFiel
           {...field("make")}
         />
         <TextField label="Model" onSubmitEditing={() => focus("plate")} {...common} {...field("model")} />
-      </View>
-      <View className="flex-row gap-2.5">
+      </Box>
+      <Box className="flex-row gap-2.5">
         <TextField
           label="Plate"
           autoCapitalize="characters"
@@ -47,7 +46,7 @@ export function VehicleFields({ form: { field, focus }, autoFocus }: VehicleFiel
           {...field("plate")}
         />
         <TextField label="Year" inputMode="numeric" className="flex-1" {...field("year")} />
-      </View>
+      </Box>
     </>
   );
 }

@@ -1,6 +1,5 @@
-import { View } from "react-native";
-
 import { Button } from "@/components/ui/button";
+import { Box } from "@/components/ui/elements";
 import { MomentField } from "@/components/ui/moment-field";
 import { Text } from "@/components/ui/text";
 import { Toggle } from "@/components/ui/toggle";
@@ -27,7 +26,7 @@ export function HoursFields({ week, errors, onChange }: HoursFieldsProps) {
     );
 
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       {WEEK_FROM_MONDAY.flatMap((weekday) => week[weekday] ?? []).map((hours) => (
         <DayRow
           key={hours.weekday}
@@ -37,7 +36,7 @@ export function HoursFields({ week, errors, onChange }: HoursFieldsProps) {
         />
       ))}
       <Button label="Copy Monday to all weekdays" kind="plain" icon="content-copy" compact onPress={copyMonday} />
-    </View>
+    </Box>
   );
 }
 
@@ -50,8 +49,8 @@ interface DayRowProps {
 function DayRow({ hours, error, onChange }: DayRowProps) {
   const name = weekdayName(hours.weekday);
   return (
-    <View className="gap-1">
-      <View className="min-h-12 flex-row flex-wrap items-center gap-x-1.5">
+    <Box className="gap-1">
+      <Box className="min-h-12 flex-row flex-wrap items-center gap-x-1.5">
         <Toggle
           label={name.slice(0, 3)}
           value={hours.isOpen}
@@ -59,7 +58,7 @@ function DayRow({ hours, error, onChange }: DayRowProps) {
           onChange={(isOpen) => onChange({ isOpen })}
         />
         {hours.isOpen ? (
-          <View className="min-w-[14rem] flex-1 flex-row gap-1.5">
+          <Box className="min-w-[14rem] flex-1 flex-row gap-1.5">
             <MomentField
               mode="time"
               label={`${name} opens`}
@@ -77,18 +76,18 @@ function DayRow({ hours, error, onChange }: DayRowProps) {
               value={hours.end === "24:00" ? "00:00" : hours.end}
               onChange={(end) => onChange({ end: end === "00:00" ? "24:00" : end })}
             />
-          </View>
+          </Box>
         ) : (
           <Text tone="muted" className="px-2.5">
             Closed
           </Text>
         )}
-      </View>
+      </Box>
       {error && (
         <Text variant="caption" tone="bad" role="alert">
           {name}: {error}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }

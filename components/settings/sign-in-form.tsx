@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { View } from "react-native";
 import { z } from "zod";
 
 import { Button } from "@/components/ui/button";
+import { Box } from "@/components/ui/elements";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
@@ -49,7 +49,7 @@ export function SignInForm() {
     });
 
   return (
-    <View className="gap-3.5 rounded-3xl bg-card p-5">
+    <Box className="gap-3.5 rounded-3xl bg-card p-5">
       {canChooseServer && (
         <TextField
           label="Server address"
@@ -85,6 +85,6 @@ export function SignInForm() {
       <Text variant="caption" tone="muted" className="text-center">
         Forgot your password? Whoever runs your server can set a new one with its set-password command.
       </Text>
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Section } from "@/components/ui/card";
+import { Box } from "@/components/ui/elements";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -37,21 +37,21 @@ export function TimeOffSection() {
       {shown.length === 0 && <Text tone="muted">A holiday or an afternoon away. No times are suggested in it.</Text>}
       {shown.map((timeOff) => (
         <Touchable key={timeOff.id} className="flex-row items-center gap-2" onPress={() => setEditing({ timeOff })}>
-          <View className="flex-1">
+          <Box className="flex-1">
             <Text variant="row">{timeOff.label}</Text>
             <Text variant="detail" tone="muted">
               {when(timeOff)}
             </Text>
-          </View>
+          </Box>
           <Icon name="chevron-right" tone="muted" />
         </Touchable>
       ))}
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         <Button label="Add time off" kind="outline" icon="add" compact onPress={() => setEditing({})} />
         {shown.length < all.length && (
           <Button label="Show earlier" kind="plain" compact onPress={() => setShowsPast(true)} />
         )}
-      </View>
+      </Box>
       {editing && <TimeOffSheet timeOff={editing.timeOff} onClose={() => setEditing(undefined)} />}
     </Section>
   );

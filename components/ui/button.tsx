@@ -1,6 +1,7 @@
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator } from "react-native";
 
 import { cn } from "@/lib/cn";
+import { Box } from "./elements";
 import { Icon, type IconName } from "./icon";
 import { usePalette } from "./palette";
 import { Text } from "./text";
@@ -68,9 +69,9 @@ export function IconButton({ icon, label, kind = "plain", className, disabled, .
       className={cn("w-11 items-center justify-center", disabled && "opacity-30", className)}
       {...props}
     >
-      <View className={cn("h-9 w-9 items-center justify-center rounded-full", DISCS[kind])}>
+      <Box className={cn("h-9 w-9 items-center justify-center rounded-full", DISCS[kind])}>
         <Icon name={icon} size={kind === "round" ? 20 : 24} tone={kind === "filled" ? "onBrand" : "ink"} />
-      </View>
+      </Box>
     </Touchable>
   );
 }

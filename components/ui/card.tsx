@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { cn } from "@/lib/cn";
+import { Box } from "./elements";
 import { Text } from "./text";
 import { TINTS, type Tint } from "./tones";
 import { Touchable, type TouchableProps } from "./touchable";
@@ -19,7 +19,7 @@ export function Card({ edge, className, children, onPress, ...props }: CardProps
   const surface = cn("overflow-hidden rounded-2xl border border-line bg-card p-3.5", edge && "pl-gutter", className);
   const content = (
     <>
-      {edge && <View className={cn("absolute bottom-0 left-0 top-0 w-[5px]", TINTS[edge].solid)} />}
+      {edge && <Box className={cn("absolute bottom-0 left-0 top-0 w-[5px]", TINTS[edge].solid)} />}
       {children}
     </>
   );
@@ -28,9 +28,9 @@ export function Card({ edge, className, children, onPress, ...props }: CardProps
       {content}
     </Touchable>
   ) : (
-    <View className={surface} {...props}>
+    <Box className={surface} {...props}>
       {content}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,5 @@
-import { View } from "react-native";
-
 import { cn } from "@/lib/cn";
+import { Box } from "./elements";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -21,7 +20,7 @@ export interface ChoiceProps<Value> {
 /** One choice of several, as chips that wrap. In a horizontal ScrollView they stay on one line. */
 export function Chips<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
+    <Box role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -32,7 +31,7 @@ export function Chips<Value>({ label, options, value, onChange }: ChoiceProps<Va
             className="min-w-11 max-w-full justify-center py-1"
             onPress={() => onChange(option.value)}
           >
-            <View
+            <Box
               className={cn(
                 "min-h-[34px] flex-row items-center justify-center gap-1.5 rounded-[20px] border px-3",
                 isChosen ? "border-brand bg-brand" : "border-line bg-card",
@@ -51,10 +50,10 @@ export function Chips<Value>({ label, options, value, onChange }: ChoiceProps<Va
                   {option.count}
                 </Text>
               )}
-            </View>
+            </Box>
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,9 @@
 import { Component, type ReactNode } from "react";
-import { Platform, ScrollView, View } from "react-native";
+import { Platform, ScrollView } from "react-native";
 
 import { reportError } from "@/lib/device/crash-reports";
 import { Button } from "./button";
+import { Box } from "./elements";
 import { EmptyState } from "./empty-state";
 
 // A page that was open during an upgrade asks for a script that the server no longer has.
@@ -38,7 +39,7 @@ export class CrashBoundary extends Component<CrashBoundaryProps, { hasCrashed: b
     if (!this.state.hasCrashed) return children;
     return (
       <ScrollView className="flex-1 bg-page" contentContainerClassName="grow justify-center">
-        <View role="alert" className="items-center">
+        <Box role="alert" className="items-center">
           <EmptyState
             icon="error-outline"
             title="This screen can't be shown"
@@ -46,7 +47,7 @@ export class CrashBoundary extends Component<CrashBoundaryProps, { hasCrashed: b
             action={{ label: "Try again", onPress: this.retry }}
           />
           {onBack && <Button label="Go back" kind="plain" className="-mt-8" onPress={onBack} />}
-        </View>
+        </Box>
       </ScrollView>
     );
   }

@@ -1,7 +1,8 @@
-import { Modal, ScrollView, View } from "react-native";
+import { Modal, ScrollView } from "react-native";
 import { create } from "zustand";
 
 import { Button } from "./button";
+import { Box } from "./elements";
 import { Text } from "./text";
 
 interface Question {
@@ -51,15 +52,15 @@ export function DialogHost() {
       aria-label={title}
       onRequestClose={() => answer(false)}
     >
-      <View className="flex-1 items-center justify-center bg-scrim/45 p-6">
-        <View className="max-h-[85%] w-full max-w-[400px] gap-4 rounded-3xl bg-raised p-5">
+      <Box className="flex-1 items-center justify-center bg-scrim/45 p-6">
+        <Box className="max-h-[85%] w-full max-w-[400px] gap-4 rounded-3xl bg-raised p-5">
           <ScrollView className="grow-0" contentContainerClassName="gap-2">
             <Text variant="heading" role="heading">
               {title}
             </Text>
             {message && <Text tone="muted">{message}</Text>}
           </ScrollView>
-          <View className="flex-row flex-wrap gap-2">
+          <Box className="flex-row flex-wrap gap-2">
             <Button label={dismiss} kind="neutral" className="grow" onPress={() => answer(false)} />
             <Button
               label={action}
@@ -67,9 +68,9 @@ export function DialogHost() {
               className="grow"
               onPress={() => answer(true)}
             />
-          </View>
-        </View>
-      </View>
+          </Box>
+        </Box>
+      </Box>
     </Modal>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator } from "react-native";
 
 import { Button } from "./button";
+import { Box } from "./elements";
 import { Icon, type IconName } from "./icon";
 import { usePalette } from "./palette";
 import { Text } from "./text";
@@ -18,7 +19,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, hint, action, children }: EmptyStateProps) {
   return (
-    <View className="grow items-center justify-center gap-2 px-4 py-10">
+    <Box className="grow items-center justify-center gap-2 px-4 py-10">
       <Icon name={icon} size={48} tone="muted" />
       <Text variant="section" className="text-center">
         {title}
@@ -30,14 +31,14 @@ export function EmptyState({ icon, title, hint, action, children }: EmptyStatePr
       )}
       {action && <Button {...action} className="mt-3 px-6" />}
       {children}
-    </View>
+    </Box>
   );
 }
 
 export function Loading() {
   return (
-    <View className="grow items-center justify-center p-6">
+    <Box className="grow items-center justify-center p-6">
       <ActivityIndicator aria-label="Loading" color={usePalette().brand} />
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { cn } from "@/lib/cn";
+import { Box } from "./elements";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
@@ -22,7 +22,7 @@ export const fieldBox = (error: string | undefined): string =>
 /** A label above an input, and its error or hint beneath. */
 export function Field({ label, hideLabel, hint, error, className, children }: FieldProps & { children: ReactNode }) {
   return (
-    <View className={cn("gap-1.5", className)}>
+    <Box className={cn("gap-1.5", className)}>
       {!hideLabel && (
         <Text variant="label" tone="muted">
           {label}
@@ -34,7 +34,7 @@ export function Field({ label, hideLabel, hint, error, className, children }: Fi
           {error ?? hint}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 

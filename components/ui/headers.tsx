@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { IconButton } from "./button";
+import { Box } from "./elements";
 import { Bar } from "./screen";
 import { Text } from "./text";
 
@@ -19,10 +19,10 @@ export function TabHeader({ title, children }: HeaderProps) {
       <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4} className="flex-1">
         {title}
       </Text>
-      <View className="-mr-1 flex-row items-center">
+      <Box className="-mr-1 flex-row items-center">
         <IconButton icon="settings" kind="round" label="Settings" onPress={() => navigation.navigate("Settings")} />
         {children}
-      </View>
+      </Box>
     </Bar>
   );
 }

@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
-import { FlatList, View, type ViewStyle } from "react-native";
+import { FlatList, type ViewStyle } from "react-native";
+
+import { Box } from "./elements";
 
 interface ListProps {
   /** Each with a key. Only those in view are rendered. */
@@ -8,7 +10,7 @@ interface ListProps {
   contentStyle?: ViewStyle;
 }
 
-const renderRow = ({ item }: { item: ReactElement }) => <View className="pb-2">{item}</View>;
+const renderRow = ({ item }: { item: ReactElement }) => <Box className="pb-2">{item}</Box>;
 
 /** A long list of mixed rows: headings, cards, buttons. */
 export function List({ rows, empty, contentStyle }: ListProps) {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { WEEK_FROM_MONDAY, weekdayName, weeksOfMonth, type Day } from "@/core/dates";
+import { Box } from "./elements";
 import { Text } from "./text";
 
 interface MonthGridProps {
@@ -13,23 +13,23 @@ interface MonthGridProps {
 /** A month in seven columns from Monday. The days of the months around it stay blank. */
 export function MonthGrid({ month, renderDay }: MonthGridProps) {
   return (
-    <View>
-      <View aria-hidden className="flex-row pb-1">
+    <Box>
+      <Box aria-hidden className="flex-row pb-1">
         {WEEK_FROM_MONDAY.map((weekday) => (
           <Text key={weekday} variant="label" tone="muted" className="flex-1 text-center">
             {weekdayName(weekday).slice(0, 2)}
           </Text>
         ))}
-      </View>
+      </Box>
       {weeksOfMonth(month).map((week) => (
-        <View key={week[0]} className="flex-row">
+        <Box key={week[0]} className="flex-row">
           {week.map((day) => (
-            <View key={day} className="flex-1">
+            <Box key={day} className="flex-1">
               {day.slice(0, 7) === month.slice(0, 7) && renderDay(day)}
-            </View>
+            </Box>
           ))}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { cn } from "@/lib/cn";
+import { Box } from "./elements";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { TINTS, type Tint } from "./tones";
@@ -18,13 +18,13 @@ interface NoticeProps {
 
 export function Notice({ tone = "info", icon = "info-outline", title, text = [], children }: NoticeProps) {
   return (
-    <View
+    <Box
       role={tone === "bad" ? "alert" : "status"}
       className={cn("gap-2.5 rounded-[14px] border p-3", TINTS[tone].fill, TINTS[tone].border)}
     >
-      <View className="flex-row gap-2">
+      <Box className="flex-row gap-2">
         <Icon name={icon} tone={tone} />
-        <View className="flex-1 gap-1">
+        <Box className="flex-1 gap-1">
           {title && (
             <Text variant="strong" tone={tone}>
               {title}
@@ -33,9 +33,9 @@ export function Notice({ tone = "info", icon = "info-outline", title, text = [],
           {[text].flat().map((paragraph, index) => (
             <Text key={index}>{paragraph}</Text>
           ))}
-        </View>
-      </View>
+        </Box>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }

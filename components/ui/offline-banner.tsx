@@ -1,8 +1,7 @@
-import { View } from "react-native";
-
 import { useCache } from "@/lib/cache/store";
 import { OFFLINE, useConnection } from "@/lib/connection";
 import { formatsFor } from "@/lib/formats";
+import { Box } from "./elements";
 import { Icon } from "./icon";
 import { Text } from "./text";
 
@@ -15,7 +14,7 @@ function Banner() {
   const refreshedAt = useConnection((connection) => connection.refreshedAt);
   const business = useCache((cache) => cache.business);
   return (
-    <View role="status" className="flex-row flex-wrap items-center justify-center gap-x-2 bg-caution/20 px-3 py-1.5">
+    <Box role="status" className="flex-row flex-wrap items-center justify-center gap-x-2 bg-caution/20 px-3 py-1.5">
       <Icon name="cloud-off" size={16} tone="caution" />
       <Text variant="label" tone="caution">
         {OFFLINE}
@@ -25,6 +24,6 @@ function Banner() {
           Updated {formatsFor(business.timeZone, business.currency).dayAndTime(refreshedAt)}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,6 @@
-import { View } from "react-native";
-
 import type { Period } from "@/core/dates";
 import { IconButton } from "./button";
+import { Box } from "./elements";
 import { Icon } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
@@ -21,7 +20,7 @@ export function PeriodBar({ period, title, onStep, onTitlePress }: PeriodBarProp
     </Text>
   );
   return (
-    <View className="flex-row items-center justify-between">
+    <Box className="flex-row items-center justify-between">
       <IconButton icon="chevron-left" label={`Previous ${period}`} onPress={() => onStep(-1)} />
       {onTitlePress ? (
         <Touchable className="shrink flex-row items-center" onPress={onTitlePress}>
@@ -32,6 +31,6 @@ export function PeriodBar({ period, title, onStep, onTitlePress }: PeriodBarProp
         name
       )}
       <IconButton icon="chevron-right" label={`Next ${period}`} onPress={() => onStep(1)} />
-    </View>
+    </Box>
   );
 }

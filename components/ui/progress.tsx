@@ -1,10 +1,9 @@
-import { View } from "react-native";
-
+import { Box } from "./elements";
 import { Text } from "./text";
 
 export function Progress({ label, done, total }: { label: string; done: number; total: number }) {
   return (
-    <View
+    <Box
       accessible
       role="progressbar"
       aria-label={label}
@@ -16,9 +15,9 @@ export function Progress({ label, done, total }: { label: string; done: number; 
       <Text variant="strong" figures className="text-center">
         {total > 0 ? `${label}: ${done} of ${total}` : label}
       </Text>
-      <View className="h-1 overflow-hidden rounded-full bg-brand/20">
-        <View className="h-1 bg-brand" style={{ width: `${total > 0 ? (100 * done) / total : 0}%` }} />
-      </View>
-    </View>
+      <Box className="h-1 overflow-hidden rounded-full bg-brand/20">
+        <Box className="h-1 bg-brand" style={{ width: `${total > 0 ? (100 * done) / total : 0}%` }} />
+      </Box>
+    </Box>
   );
 }

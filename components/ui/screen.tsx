@@ -1,20 +1,21 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { memo, type ReactNode, type Ref } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useWidth } from "@/hooks/use-width";
+import { Box } from "./elements";
 import { OfflineBanner } from "./offline-banner";
 import { usePalette } from "./palette";
 
 const Backdrop = memo(function Backdrop() {
   const { page, tint } = usePalette();
   return (
-    <View className="pointer-events-none absolute inset-0 overflow-hidden">
+    <Box className="pointer-events-none absolute inset-0 overflow-hidden">
       <LinearGradient colors={[page, tint, page]} start={[0, 0]} end={[1, 1]} style={StyleSheet.absoluteFill} />
-      <View className="absolute -left-16 -top-28 h-80 w-80 rounded-full bg-brand/[0.07]" />
-      <View className="absolute -bottom-16 -right-20 h-72 w-72 rounded-full bg-lime/[0.09]" />
-    </View>
+      <Box className="absolute -left-16 -top-28 h-80 w-80 rounded-full bg-brand/[0.07]" />
+      <Box className="absolute -bottom-16 -right-20 h-72 w-72 rounded-full bg-lime/[0.09]" />
+    </Box>
   );
 });
 
@@ -30,7 +31,7 @@ export function Screen({ kind, children }: ScreenProps) {
   const { gutter, formWidth, contentWidth } = useWidth();
   const width = kind === "tab" ? contentWidth : formWidth;
   return (
-    <View
+    <Box
       role="main"
       className="flex-1 bg-page"
       style={{
@@ -43,11 +44,11 @@ export function Screen({ kind, children }: ScreenProps) {
       <Backdrop />
       <OfflineBanner />
       <KeyboardAvoidingView behavior="padding" className="flex-1 items-center">
-        <View className="w-full flex-1" style={{ maxWidth: width && width + 2 * gutter }}>
+        <Box className="w-full flex-1" style={{ maxWidth: width && width + 2 * gutter }}>
           {children}
-        </View>
+        </Box>
       </KeyboardAvoidingView>
-    </View>
+    </Box>
   );
 }
 
@@ -60,7 +61,7 @@ export function useContentStyle(): ViewStyle {
 export function ScrollBody({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
   return (
     <ScrollView ref={ref} keyboardShouldPersistTaps="handled" contentContainerStyle={useContentStyle()}>
-      <View className="grow gap-3">{children}</View>
+      <Box className="grow gap-3">{children}</Box>
     </ScrollView>
   );
 }
@@ -68,8 +69,8 @@ export function ScrollBody({ children, ref }: { children: ReactNode; ref?: Ref<S
 /** What stays put above or below a screen's scrolling part. */
 export function Bar({ className, children }: { className?: string; children: ReactNode }) {
   return (
-    <View className={className} style={{ paddingHorizontal: useWidth().gutter }}>
+    <Box className={className} style={{ paddingInline: useWidth().gutter }}>
       {children}
-    </View>
+    </Box>
   );
 }

@@ -1,14 +1,13 @@
-import { View } from "react-native";
-
 import { cn } from "@/lib/cn";
 import type { ChoiceProps } from "./chips";
+import { Box } from "./elements";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
 /** One choice of a few, as a track with a filled thumb. */
 export function Segmented<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-xl border border-line bg-card">
+    <Box role="radiogroup" aria-label={label} className="flex-row rounded-xl border border-line bg-card">
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -19,7 +18,7 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
             className="flex-1 p-[3px]"
             onPress={() => onChange(option.value)}
           >
-            <View className={cn("grow items-center justify-center rounded-[9px]", isChosen && "bg-brand")}>
+            <Box className={cn("grow items-center justify-center rounded-[9px]", isChosen && "bg-brand")}>
               <Text
                 variant="strong"
                 tone={isChosen ? "onBrand" : "muted"}
@@ -28,10 +27,10 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
               >
                 {option.label}
               </Text>
-            </View>
+            </Box>
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }

@@ -1,10 +1,11 @@
 import { use, useEffect, useState, type ReactNode } from "react";
-import { Animated, Easing, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View } from "react-native";
+import { Animated, Easing, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useWidth } from "@/hooks/use-width";
 import { Button, IconButton } from "./button";
 import { confirmDiscard, DialogHost, useIsAsking } from "./dialog";
+import { Box } from "./elements";
 import { SheetsHidden, useLayer } from "./layers";
 import { Text } from "./text";
 import { ToastHost } from "./toasts";
@@ -47,31 +48,31 @@ export function Sheet({ title, onClose, footer, holdsList, children }: SheetProp
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View aria-hidden={!isTopmost || isAsking} className="flex-1 bg-scrim/45" style={{ paddingTop: insets.top + 12 }}>
+      <Box aria-hidden={!isTopmost || isAsking} className="flex-1 bg-scrim/45" style={{ paddingTop: insets.top + 12 }}>
         <KeyboardAvoidingView behavior="padding" className="flex-1 items-center justify-end">
           <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
           <Animated.View
             style={{ width: "100%", maxWidth: formWidth, flexGrow: grow, flexShrink: 1, transform: [{ translateY }] }}
           >
-            <View className="shrink grow rounded-t-3xl bg-raised" style={{ paddingBottom: insets.bottom }}>
-              <View className="flex-row items-center justify-between pb-1 pl-gutter pr-2 pt-3">
+            <Box className="shrink grow rounded-t-3xl bg-raised" style={{ paddingBottom: insets.bottom }}>
+              <Box className="flex-row items-center justify-between pb-1 pl-gutter pr-2 pt-3">
                 <Text variant="heading" role="heading" numberOfLines={2} className="shrink">
                   {title}
                 </Text>
                 <IconButton icon="close" label="Close" onPress={onClose} />
-              </View>
+              </Box>
               {holdsList ? (
-                <View className="flex-1 gap-3 px-gutter pt-1">{children}</View>
+                <Box className="flex-1 gap-3 px-gutter pt-1">{children}</Box>
               ) : (
                 <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3.5 px-gutter pb-4 pt-1">
                   {children}
                 </ScrollView>
               )}
-              {footer && <View className="gap-2 border-t border-line px-gutter py-3">{footer}</View>}
-            </View>
+              {footer && <Box className="gap-2 border-t border-line px-gutter py-3">{footer}</Box>}
+            </Box>
           </Animated.View>
         </KeyboardAvoidingView>
-      </View>
+      </Box>
       <ToastHost position="top" />
       {isTopmost && <DialogHost />}
     </Modal>
@@ -96,10 +97,10 @@ export function FormSheet({ form, onSave, saveLabel = "Save", secondAction, onCl
       {...sheet}
       onClose={close}
       footer={
-        <View className="flex-row flex-wrap gap-2">
+        <Box className="flex-row flex-wrap gap-2">
           {secondAction}
           <Button label={saveLabel} busy={form.isSaving} className="min-w-28 grow" onPress={onSave} />
-        </View>
+        </Box>
       }
     />
   );

@@ -1,6 +1,5 @@
-import { View } from "react-native";
-
 import { IconButton } from "./button";
+import { Box } from "./elements";
 import { Text } from "./text";
 
 interface StepperProps {
@@ -14,12 +13,12 @@ interface StepperProps {
 
 export function Stepper({ label, value, onLess, onMore, canAdd = true }: StepperProps) {
   return (
-    <View className="flex-row items-center">
+    <Box className="flex-row items-center">
       <IconButton icon="remove" kind="round" label={`Fewer: ${label}`} onPress={onLess} />
       <Text variant="row" figures aria-live="polite" className="min-w-5 text-center">
         {value}
       </Text>
       <IconButton icon="add" kind="round" label={`More: ${label}`} disabled={!canAdd} onPress={onMore} />
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,9 @@
 import type { Ref } from "react";
-import { TextInput, View, type TextInputProps } from "react-native";
+import { TextInput, type TextInputProps } from "react-native";
 
 import { cn } from "@/lib/cn";
 import { IconButton } from "./button";
+import { Box } from "./elements";
 import { Field, fieldBox, type FieldProps } from "./field";
 import { Icon } from "./icon";
 import { usePalette } from "./palette";
@@ -39,7 +40,7 @@ interface SearchFieldProps {
 
 export function SearchField({ label, placeholder = label, value, onChange, autoFocus, className }: SearchFieldProps) {
   return (
-    <View className={cn("justify-center", className)}>
+    <Box className={cn("justify-center", className)}>
       <TextInput
         role="searchbox"
         aria-label={label}
@@ -58,12 +59,12 @@ export function SearchField({ label, placeholder = label, value, onChange, autoF
           INPUT_TEXT,
         )}
       />
-      <View className="pointer-events-none absolute left-3">
+      <Box className="pointer-events-none absolute left-3">
         <Icon name="search" tone="muted" />
-      </View>
+      </Box>
       {value !== "" && (
         <IconButton icon="close" label="Clear the search" className="absolute right-0" onPress={() => onChange("")} />
       )}
-    </View>
+    </Box>
   );
 }

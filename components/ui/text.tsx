@@ -1,7 +1,6 @@
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from "react-native";
-
 import { cn } from "@/lib/cn";
-import { textCap } from "./text-cap";
+import type { WordsProps } from "./element-props";
+import { Words } from "./elements";
 import { INKS, type Tone } from "./tones";
 
 const VARIANTS = {
@@ -19,9 +18,7 @@ const VARIANTS = {
   tiny: "font-strong text-tiny",
 } as const;
 
-const TABULAR: TextStyle = { fontVariant: ["tabular-nums"] };
-
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends WordsProps {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
   /** Digits of equal width, for times and amounts. */
@@ -29,12 +26,11 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = "body", tone = "ink", figures, className, style, ...props }: TextProps) {
-  const cap = textCap(props.maxFontSizeMultiplier);
   return (
-    <NativeText
+    <Words
       maxFontSizeMultiplier={2}
       className={cn(VARIANTS[variant], INKS[tone].text, className)}
-      style={figures || cap ? [figures && TABULAR, cap, style] : style}
+      style={figures ? { fontVariant: "tabular-nums", ...style } : style}
       {...props}
     />
   );

@@ -1,10 +1,10 @@
 import { useEffect } from "react";
-import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 
 import { cn } from "@/lib/cn";
 import { handOverToasts, type ToastAction } from "@/lib/toast";
+import { Box } from "./elements";
 import { Icon } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
@@ -17,7 +17,7 @@ function Message({ type, text1, isVisible, hide, props }: ToastConfigParams<{ ac
   if (!isVisible) return null;
   const { action } = props;
   return (
-    <View
+    <Box
       role="alert"
       className={cn(
         "mx-gutter min-h-12 max-w-[520px] flex-row items-center gap-2.5 rounded-[14px] bg-toast pl-4",
@@ -41,7 +41,7 @@ function Message({ type, text1, isVisible, hide, props }: ToastConfigParams<{ ac
           </Text>
         </Touchable>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,5 @@
-import { View } from "react-native";
-
 import { cn } from "@/lib/cn";
+import { Box } from "./elements";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -21,17 +20,17 @@ export function Toggle({ label, hint, value, onChange, className }: ToggleProps)
       className={cn("flex-row items-center gap-3", className)}
       onPress={() => onChange(!value)}
     >
-      <View className={cn("h-6 w-10 justify-center rounded-xl px-0.5", value ? "items-end bg-brand" : "bg-muted/70")}>
-        <View className="h-5 w-5 rounded-full bg-card" />
-      </View>
-      <View className="shrink">
+      <Box className={cn("h-6 w-10 justify-center rounded-xl px-0.5", value ? "items-end bg-brand" : "bg-muted/70")}>
+        <Box className="h-5 w-5 rounded-full bg-card" />
+      </Box>
+      <Box className="shrink">
         <Text variant="strong">{label}</Text>
         {hint && (
           <Text variant="caption" tone="muted">
             {hint}
           </Text>
         )}
-      </View>
+      </Box>
     </Touchable>
   );
 }

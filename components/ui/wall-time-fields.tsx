@@ -1,6 +1,5 @@
-import { View } from "react-native";
-
 import type { WallTime } from "@/core/wall-time";
+import { Box } from "./elements";
 import { Field } from "./field";
 import { MomentField } from "./moment-field";
 
@@ -16,7 +15,7 @@ interface WallTimeFieldsProps {
 export function WallTimeFields({ labels, value, error, hideClock, onChange }: WallTimeFieldsProps) {
   return (
     <Field label={labels.day} hideLabel error={error}>
-      <View className="flex-row flex-wrap gap-2.5">
+      <Box className="flex-row flex-wrap gap-2.5">
         <MomentField
           mode="date"
           label={labels.day}
@@ -33,7 +32,7 @@ export function WallTimeFields({ labels, value, error, hideClock, onChange }: Wa
             onChange={(clock) => onChange({ ...value, clock })}
           />
         )}
-      </View>
+      </Box>
     </Field>
   );
 }

@@ -1,6 +1,6 @@
-import { View } from "react-native";
 import Svg, { Line, Rect } from "react-native-svg";
 
+import { Box } from "@/components/ui/elements";
 import { usePalette } from "@/components/ui/palette";
 import { Text } from "@/components/ui/text";
 import type { Day, Period } from "@/core/dates";
@@ -71,7 +71,7 @@ export function BarChart({ period, buckets = [] }: { period: Period; buckets?: W
     .join(" ");
 
   return (
-    <View
+    <Box
       accessible
       role="img"
       aria-label={`Income against expense by ${axis.unit}. ${summary || "Nothing to show."}`}
@@ -96,7 +96,7 @@ export function BarChart({ period, buckets = [] }: { period: Period; buckets?: W
           }),
         )}
       </Svg>
-      <View className="h-5">
+      <Box className="h-5">
         {columns.map(
           ({ start, label }, index) =>
             axis.isLabelled(index) && (
@@ -112,7 +112,7 @@ export function BarChart({ period, buckets = [] }: { period: Period; buckets?: W
               </Text>
             ),
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -1,6 +1,5 @@
-import { View } from "react-native";
-
 import { Card } from "@/components/ui/card";
+import { Box } from "@/components/ui/elements";
 import { Text } from "@/components/ui/text";
 import { TINTS, type Tint } from "@/components/ui/tones";
 import type { Period } from "@/core/dates";
@@ -25,7 +24,7 @@ export function BalanceCard({ balance: { answer, error } }: { balance: Asked<num
   const { money } = useFormats();
   const amount = answer === undefined ? unknownAmount(error) : money.format(answer);
   return (
-    <View accessible testID="balance" className="rounded-2xl bg-brand p-4">
+    <Box accessible testID="balance" className="rounded-2xl bg-brand p-4">
       <Text variant="overline" tone="onBrand">
         Balance
       </Text>
@@ -37,7 +36,7 @@ export function BalanceCard({ balance: { answer, error } }: { balance: Asked<num
       >
         {amount}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -50,17 +49,17 @@ interface FigureProps {
 
 function Figure({ label, amount, legend }: FigureProps) {
   return (
-    <View accessible testID={label.toLowerCase()} className="grow gap-0.5">
-      <View className="flex-row items-center gap-1.5">
-        {legend && <View className={cn("h-2 w-2 rounded-full", TINTS[legend].solid)} />}
+    <Box accessible testID={label.toLowerCase()} className="grow gap-0.5">
+      <Box className="flex-row items-center gap-1.5">
+        {legend && <Box className={cn("h-2 w-2 rounded-full", TINTS[legend].solid)} />}
         <Text variant="label" tone="muted">
           {label}
         </Text>
-      </View>
+      </Box>
       <Text variant="row" tone={legend} figures>
         {amount}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -71,13 +70,13 @@ export function PeriodSummary({ period, report: { answer, error } }: { period: P
 
   return (
     <Card className="gap-3 p-4 pb-2">
-      <View className="flex-row flex-wrap gap-x-2 gap-y-2">
+      <Box className="flex-row flex-wrap gap-x-2 gap-y-2">
         {FLOW_TYPES.map((type) => {
           const { name, sign, sum, tone } = FLOWS[type];
           return <Figure key={type} label={name} legend={tone} amount={shown((report) => sign * report[sum])} />;
         })}
         <Figure label="Net" amount={shown(({ netMinor }) => netMinor)} />
-      </View>
+      </Box>
       <BarChart period={period} buckets={answer?.buckets} />
     </Card>
   );

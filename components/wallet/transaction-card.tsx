@@ -1,7 +1,7 @@
 import { memo } from "react";
-import { View } from "react-native";
 
 import { Card } from "@/components/ui/card";
+import { Box } from "@/components/ui/elements";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { TINTS } from "@/components/ui/tones";
@@ -26,18 +26,18 @@ export const TransactionCard = memo(function TransactionCard({ transaction, onPr
 
   return (
     <Card className="mb-2 flex-row items-center gap-3 p-3" onPress={() => onPress(transaction)}>
-      <View className={cn("h-9 w-9 items-center justify-center rounded-xl", TINTS[tone].fill)}>
+      <Box className={cn("h-9 w-9 items-center justify-center rounded-xl", TINTS[tone].fill)}>
         <Icon name={appointmentId ? "build" : icon} size={18} tone={tone} />
-      </View>
-      <View className="flex-1">
-        <View className="flex-row justify-between gap-3">
+      </Box>
+      <Box className="flex-1">
+        <Box className="flex-row justify-between gap-3">
           <Text variant="row" numberOfLines={1} className="flex-1">
             {category}
           </Text>
           <Text variant="row" tone={tone} figures className="shrink">
             {signed(money, sign * amountMinor)}
           </Text>
-        </View>
+        </Box>
         {detail && (
           <Text variant="detail" numberOfLines={1}>
             {detail}
@@ -46,7 +46,7 @@ export const TransactionCard = memo(function TransactionCard({ transaction, onPr
         <Text variant="detail" tone="muted" figures>
           {dayAndTime(Date.parse(date))}
         </Text>
-      </View>
+      </Box>
     </Card>
   );
 });

@@ -1,0 +1,11 @@
+import type { ComponentType } from "react";
+import { Pressable, Text, View } from "react-native";
+
+import type { ElementProps, PressProps, WordsProps } from "./element-props";
+
+/** A `View` that needs no ref, layout event or touch of its own. See the `.web` twin for why it exists. */
+export const Box = View as ComponentType<ElementProps>;
+
+export const Words = Text as ComponentType<WordsProps>;
+
+export const Press: ComponentType<PressProps> = Pressable;
