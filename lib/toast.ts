@@ -7,26 +7,29 @@ export interface ToastAction {
   onPress: () => void;
 }
 
-/** The confirmation that is on show. */
-let confirmation: ToastShowParams | undefined;
+let onShow: ToastShowParams | undefined;
 
-export function showToast(message: string, action?: ToastAction): void {
-  const onHide = () => void (confirmation = undefined);
-  confirmation = { type: "done", text1: message, props: { action }, visibilityTime: action ? 8000 : 3000, onHide };
-  Toast.show(confirmation);
+function show(toast: ToastShowParams): void {
+  onShow = { ...toast, onHide: () => void (onShow = undefined) };
+  Toast.show(onShow);
 }
+
+export const showToast = (message: string, action?: ToastAction): void =>
+  show({ type: "done", text1: message, props: { action }, visibilityTime: action ? 8000 : 3000 });
 
 /** `position` is for screens whose foot holds the way out of the problem. */
-export function showProblem(message: string, position?: "top"): void {
-  confirmation = undefined;
-  Toast.show({ type: "problem", text1: message, visibilityTime: 6000, ...(position && { position }) });
+export const showProblem = (message: string, position?: "top"): void =>
+  show({ type: "problem", text1: message, visibilityTime: 6000, ...(position && { position }) });
+
+export function hideProblem(): void {
+  if (onShow?.type === "problem") Toast.hide();
 }
 
-/** Call as a toast host mounts. The result, called once it is gone, hands its confirmation to the host beneath. */
+/** Call as a toast host mounts. The result, called once it is gone, hands its toast to the host beneath. */
 export function handOverToasts(): () => void {
-  const earlier = confirmation;
+  const earlier = onShow;
   return () => {
-    if (confirmation && confirmation !== earlier) Toast.show(confirmation);
+    if (onShow && onShow !== earlier) Toast.show(onShow);
   };
 }
 

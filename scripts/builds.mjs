@@ -38,7 +38,7 @@ export async function build({ force = false } = {}) {
     const isCurrent = existsSync(`dist/${name}`) && existsSync(stamp) && readFileSync(stamp, "utf8") === fingerprint;
     if (isCurrent && !force) continue;
     console.log(`Making the ${name} build.`);
-    rmSync(stamp, { force: true });
+    for (const path of [stamp, `dist/${name}`]) rmSync(path, { force: true, recursive: true });
     await make();
     writeFileSync(stamp, fingerprint);
   }

@@ -25,7 +25,8 @@ export function createScroller() {
       },
       scrollEventThrottle: 16,
       onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-        if (height > 0) offset = nativeEvent.contentOffset.y;
+        // A browser reports once more after the scroll has ended, when the grid may be hidden already.
+        if (nativeEvent.layoutMeasurement.height > 0) offset = nativeEvent.contentOffset.y;
       },
       onLayout({ nativeEvent }: LayoutChangeEvent) {
         const wasHidden = height === 0;

@@ -1,4 +1,5 @@
 import type { CSSProperties } from "react";
+import { StyleSheet } from "react-native";
 
 import type { ElementProps, PressProps, WordsProps } from "./element-props";
 
@@ -7,8 +8,11 @@ import type { ElementProps, PressProps, WordsProps } from "./element-props";
  * a dozen hooks, which is most of what drawing a full week or a list costs. The base classes are in index.html.
  */
 
-export function Box({ className = "", testID, accessible, ...props }: ElementProps) {
-  return <div className={`box ${className}`} data-testid={testID} {...props} />;
+// A list hands its empty state a style of its own, as an array.
+const cssOf = (style: ElementProps["style"]) => StyleSheet.flatten(style) as CSSProperties;
+
+export function Box({ className = "", testID, accessible, style, ...props }: ElementProps) {
+  return <div className={`box ${className}`} data-testid={testID} style={style && cssOf(style)} {...props} />;
 }
 
 export function Words({
@@ -31,7 +35,7 @@ export function Words({
       className={`words ${clamp ?? ""} ${className}`}
       data-testid={testID}
       aria-level={props.role === "heading" ? 1 : undefined}
-      style={{ ...variables, ...style } as CSSProperties}
+      style={{ ...variables, ...cssOf(style) } as CSSProperties}
       {...props}
     />
   );
@@ -41,9 +45,19 @@ export function Press({
   className = "",
   testID,
   onPress,
+  style,
   accessibilityActions,
   onAccessibilityAction,
   ...props
 }: PressProps) {
-  return <button type="button" className={`box ${className}`} data-testid={testID} onClick={onPress} {...props} />;
+  return (
+    <button
+      type="button"
+      className={`box ${className}`}
+      data-testid={testID}
+      style={style && cssOf(style)}
+      onClick={onPress}
+      {...props}
+    />
+  );
 }
