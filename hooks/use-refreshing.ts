@@ -20,7 +20,10 @@ export function useRefreshing(): void {
     void refresh();
     const subscriptions = [
       AppState.addEventListener("change", (state) => state === "active" && void refresh()),
-      addNetworkStateListener(() => void refresh()),
+      // Android also tells of each change in the signal, so only news that contradicts the last call counts.
+      addNetworkStateListener(
+        ({ isConnected }) => isConnected === useConnection.getState().isOffline && void refresh(),
+      ),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, [token]);

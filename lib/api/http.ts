@@ -9,9 +9,10 @@ const client = create({ timeout: TIMEOUT_MS, transitional: { clarifyTimeoutError
 
 const unreachable = () => new ApiError("unreachable", "Can't reach the server. Check your connection and try again.");
 
-function failureOf(error: unknown): unknown {
+function failureOf(error: unknown, waitedMs: number): unknown {
   if (!isAxiosError<Partial<ErrorBody> | null>(error)) return error;
-  if (error.code === AxiosError.ETIMEDOUT) {
+  // Android reports a call that ran out of time as any other network error.
+  if (error.code === AxiosError.ETIMEDOUT || (!error.response && waitedMs >= TIMEOUT_MS)) {
     return new ApiError("timeout", "The server took too long to answer. Please try again.");
   }
   const refusal = error.response?.data?.error;
@@ -20,8 +21,9 @@ function failureOf(error: unknown): unknown {
 }
 
 export async function send<Answer>(config: AxiosRequestConfig): Promise<Answer> {
+  const sentAt = Date.now();
   const { status, data } = await client.request<Answer>(config).catch((error: unknown) => {
-    throw failureOf(error);
+    throw failureOf(error, Date.now() - sentAt);
   });
   // The sign-in page of a public Wi-Fi answers 200 to anything.
   if (status !== 204 && typeof data !== "object") throw unreachable();
