@@ -45,12 +45,10 @@ interface MoveSheetProps {
   move: Move;
   /** Another start, or nothing once the move is saved, refused or given up. */
   onChange: (move: Move | undefined) => void;
-  /** The sheet closes on a failure, and a toast of its own would go with it. */
-  onFail: (error: unknown) => void;
 }
 
 /** Asks before a dropped job is saved at its new time. */
-export function MoveSheet({ move: { job, start }, onChange, onFail }: MoveSheetProps) {
+export function MoveSheet({ move: { job, start }, onChange }: MoveSheetProps) {
   const navigation = useNavigation();
   const { dayAndTime } = useFormats();
   const { clientName, vehicle } = useParties(job);
@@ -62,8 +60,7 @@ export function MoveSheet({ move: { job, start }, onChange, onFail }: MoveSheetP
 
   const save = (bookAnyway: boolean) =>
     run(async () => {
-      const moved = await saveStart(job, start, bookAnyway).catch(onFail).finally(close);
-      if (!moved) return;
+      const moved = await saveStart(job, start, bookAnyway).finally(close);
       // Undo may restore a clash that the owner had accepted, but must not make a new one.
       const undo = () => saveStart(moved, spanOf(job).start, wasOverbooked);
       showToast(`Moved to ${dayAndTime(start)}`, {

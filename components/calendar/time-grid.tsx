@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from "react";
+import { useLayoutEffect, useMemo, useState, type ReactNode } from "react";
 import { ScrollView } from "react-native";
 
 import { Box } from "@/components/ui/elements";
@@ -6,7 +6,6 @@ import type { Day } from "@/core/dates";
 import { layOutDay } from "@/core/day-layout";
 import { DAY_MINUTES } from "@/core/time-grid";
 import { useBusiness } from "@/hooks/use-business";
-import { showError } from "@/lib/toast";
 import { DayColumn, type ColumnActions } from "./day-column";
 import type { Move } from "./drag";
 import { AXIS_WIDTH, pointsOf } from "./geometry";
@@ -53,15 +52,6 @@ export function TimeGrid({ agendas, today, columnWidth, topMinute, heading, acti
   const { lifted, drags } = useDrag(board, setDropped);
   const move = lifted ?? dropped;
 
-  const [failure, setFailure] = useState<unknown>();
-  useEffect(() => {
-    if (failure) showError(failure);
-  }, [failure]);
-  function fail(error: unknown) {
-    setDropped(undefined);
-    setFailure(error);
-  }
-
   return (
     <>
       <Box className="border-b border-muted/20">
@@ -86,7 +76,7 @@ export function TimeGrid({ agendas, today, columnWidth, topMinute, heading, acti
           {move && <LiftedBlock move={move} board={board} />}
         </GestureSurface>
       </ScrollView>
-      {dropped && <MoveSheet move={dropped} onChange={setDropped} onFail={fail} />}
+      {dropped && <MoveSheet move={dropped} onChange={setDropped} />}
     </>
   );
 }
