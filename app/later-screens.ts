@@ -1,5 +1,8 @@
 /** Every screen but the calendar. In a browser they form one script, which loads after the first screen is drawn. */
 
+// Other modules run on first use, but building the schemas is too slow to wait for the first tap.
+import "@/core/schemas/appointments";
+
 export { AppointmentScreen } from "./screens/appointment";
 export { ClientScreen } from "./screens/client";
 export { FirstLoadScreen } from "./screens/first-load";

@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { ClientCard, InitialsTile } from "@/components/clients/client-card";
 import { NewClientSheet } from "@/components/clients/client-sheets";
+import { useFoundClients } from "@/components/clients/use-found-clients";
 import { VehicleSheet } from "@/components/clients/vehicle-sheet";
 import { Button } from "@/components/ui/button";
 import { Card, Overline } from "@/components/ui/card";
@@ -14,7 +15,7 @@ import { Text } from "@/components/ui/text";
 import { vehicleWithPlate } from "@/core/names";
 import type { Client } from "@/core/records";
 import { matcherFor } from "@/core/search";
-import { searchClients, vehicleKey, vehiclesOf } from "@/lib/cache/derived";
+import { vehicleKey, vehiclesOf } from "@/lib/cache/derived";
 import { useCache } from "@/lib/cache/store";
 import { selectClientsByRecency } from "./habits";
 import { SearchBar } from "./search-bar";
@@ -46,10 +47,9 @@ function ClientSearch({ onPick }: { onPick: (client: Client, search: string, isN
   const [search, setSearch] = useState("");
   const [isAdding, setAdding] = useState(false);
   const clients = useCache((cache) => cache.clients);
-  const vehicles = useCache((cache) => cache.vehicles);
   const recentIds = useCache(selectClientsByRecency).slice(0, RECENT_SHOWN);
 
-  const found = searchClients({ clients, vehicles }, search);
+  const found = useFoundClients(search);
   const recent = recentIds.flatMap((id) => clients.get(id) ?? []).filter((client) => found.includes(client));
   const others = found.slice(0, OTHERS_SHOWN + recent.length).filter((client) => !recent.includes(client));
   const unlisted = found.length - recent.length - others.length;

@@ -1,13 +1,12 @@
-import { memo, useCallback, useEffect, useMemo, useRef } from "react";
+import { memo, useCallback, useEffect, useRef } from "react";
 import { FlatList } from "react-native";
 
 import { Box } from "@/components/ui/elements";
 import { EmptyState } from "@/components/ui/empty-state";
 import { useContentStyle } from "@/components/ui/screen";
 import type { Client } from "@/core/records";
-import { searchClients } from "@/lib/cache/derived";
-import { useCache } from "@/lib/cache/store";
 import { ClientCard } from "./client-card";
+import { useFoundClients } from "./use-found-clients";
 
 interface ClientListProps {
   search: string;
@@ -17,12 +16,11 @@ interface ClientListProps {
 }
 
 export const ClientList = memo(function ClientList({ search, onOpen, onAdd }: ClientListProps) {
-  const clients = useCache((cache) => cache.clients);
-  const vehicles = useCache((cache) => cache.vehicles);
-  const found = useMemo(() => searchClients({ clients, vehicles }, search), [clients, vehicles, search]);
+  const found = useFoundClients(search);
 
   const list = useRef<FlatList<Client>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
+  // As a clean-up it runs for each new search, and not on opening, where it would force a layout.
+  useEffect(() => () => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
 
   const renderItem = useCallback(
     ({ item }: { item: Client }) => (

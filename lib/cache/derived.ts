@@ -35,8 +35,6 @@ export const selectBusy = (cache: Cache) => busyOf(cache.appointments, cache.tim
 
 const clientsInOrder = memoEach((clients: ById<Client>) => sortedByName(clients.values()));
 
-export const selectSortedClients = (cache: Cache): Client[] => clientsInOrder(cache.clients);
-
 const vehiclesByClient = memoEach((vehicles: ById<Vehicle>) =>
   groupBy(
     [...vehicles.values()].filter(({ active }) => active),
@@ -54,12 +52,17 @@ export const clientKey = memoEach(({ name, phone }: Client) => searchKey(name, p
 
 export const vehicleKey = memoEach(({ plate }: Vehicle) => searchKey(plate));
 
+/** For each client, in the locale's order, all that finds them. */
+export const clientSearchKeys = memoLast((clients: ById<Client>, vehicles: ById<Vehicle>): string[] =>
+  clientsInOrder(clients).map((client) =>
+    [clientKey(client), ...vehiclesOf(vehicles, client.id).map(vehicleKey)].join(" "),
+  ),
+);
+
 /** The clients whose name, phone or plate matches, in the locale's order. */
 export function searchClients({ clients, vehicles }: Pick<Cache, "clients" | "vehicles">, search: string): Client[] {
   if (search.trim() === "") return clientsInOrder(clients);
   const matches = matcherFor(search);
-  return clientsInOrder(clients).filter(
-    (client) =>
-      matches(clientKey(client)) || vehiclesOf(vehicles, client.id).some((vehicle) => matches(vehicleKey(vehicle))),
-  );
+  const keys = clientSearchKeys(clients, vehicles);
+  return clientsInOrder(clients).filter((_, index) => matches(keys[index] ?? ""));
 }
