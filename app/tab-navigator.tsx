@@ -1,4 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { useNavigationState } from "@react-navigation/native";
+import type { ReactNode } from "react";
 
 import { Box } from "@/components/ui/elements";
 import { Icon, type IconName } from "@/components/ui/icon";
@@ -58,12 +60,22 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
+/** In a browser a closed tab lies behind the open one, where the Tab key would still find it. */
+function TabFrame({ routeKey, children }: { routeKey: string; children: ReactNode }) {
+  const isOpen = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
+  return (
+    <Box inert={!isOpen} className="flex-1">
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </Box>
+  );
+}
+
 export function TabNavigator() {
   useNotificationTaps();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      screenLayout={({ route, children }) => <TabFrame routeKey={route.key}>{children}</TabFrame>}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Calendar" component={CalendarTab} />

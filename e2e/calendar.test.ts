@@ -119,12 +119,12 @@ test("the month tells each day's load, closed days and time off, and lists the c
   });
   const page = await app.open(shop, "calendar?view=month");
 
-  await press(page, "Saturday 6 July, Closed");
+  await press(page, "6, Closed, Saturday 6 July");
   await see(page, "No appointments — tap to book");
-  await press(page, "Wednesday 3 July, 1 job · Time off");
+  await press(page, "3, 1 job · Time off, Wednesday 3 July");
   await see(page, "Fair");
   await see(page, "Overbooked");
-  await press(page, "Tuesday 2 July, 1 job · 25% booked");
+  await press(page, "2, 1 job · 25% booked, Tuesday 2 July");
   await see(page, "09:00 – 11:30");
   await press(page, "Open day");
   await block(page, job).waitFor();

@@ -116,11 +116,11 @@ test("categories are added, renamed and reordered, and a full one offers to move
 
   await press(page, "Move Tires up");
   await expect.poll(names).toEqual(["Tires", "Maintenance"]);
-  await press(page, "Edit Tires");
+  await press(page, "Edit Tires, 0 services");
   await field(page, "Name").fill("Tyres");
   await press(page, "Save");
 
-  await press(page, "Edit Maintenance");
+  await press(page, "Edit Maintenance, 2 services");
   await press(page, "Delete");
   await see(page, "It holds 2 services");
   await press(page, "Tyres", "radio");

@@ -36,20 +36,32 @@ function linesOf({ vehicle, clientName, services, times }: JobFacts, width: numb
   return room === 2 ? [first, others.join(" · ")] : [first, ...others, times];
 }
 
+const topOf = (height: number) => (height > 2 * LINE_HEIGHT + 4 ? 2 : 0);
+
+const roomIn = (height: number) => Math.max(1, Math.floor((height - topOf(height)) / LINE_HEIGHT));
+
+const sidewaysLength = (height: number, hasMark: boolean) => height - (hasMark ? 19 : 6);
+
+/** As much of the vehicle, plate, client and services as fits. */
+export function linesThatFit(facts: JobFacts, width: number, height: number, hasMark: boolean): string[] {
+  if (!isSideways(width)) return linesOf(facts, width, roomIn(height)).slice(0, roomIn(height));
+  const length = sidewaysLength(height, hasMark);
+  return length < 24 || width < 12 ? [] : linesOf(facts, width, 1).slice(0, length > 100 ? 2 : 1);
+}
+
 interface BlockFaceProps {
-  facts: JobFacts;
+  lines: string[];
   width: number;
   height: number;
   mark: { icon: IconName; tone: Tone } | undefined;
 }
 
-function SidewaysFace({ facts, width, height, mark }: BlockFaceProps) {
-  const length = height - (mark ? 19 : 6);
-  const words = linesOf(facts, width, 1).slice(0, length > 100 ? 2 : 1);
+function SidewaysFace({ lines, width, height, mark }: BlockFaceProps) {
+  const length = sidewaysLength(height, mark !== undefined);
   return (
     <>
       {mark && <Icon name={mark.icon} tone={mark.tone} size={Math.min(12, width - 3)} />}
-      {length >= 24 && width >= 12 && (
+      {lines.length > 0 && (
         <Text
           variant="tiny"
           numberOfLines={1}
@@ -57,24 +69,21 @@ function SidewaysFace({ facts, width, height, mark }: BlockFaceProps) {
           className="max-w-[2000px] rotate-90 text-[10px] leading-[14px]"
           style={{ width: length, marginTop: (length - LINE_HEIGHT) / 2 + 2 }}
         >
-          {words.join(" · ")}
+          {lines.join(" · ")}
         </Text>
       )}
     </>
   );
 }
 
-/** As much of the vehicle, plate, client and services as fits. */
 export function BlockFace(props: BlockFaceProps) {
-  const { facts, width, height, mark } = props;
+  const { lines, width, height, mark } = props;
   if (isSideways(width)) return <SidewaysFace {...props} />;
 
-  const top = height > 2 * LINE_HEIGHT + 4 ? 2 : 0;
-  const room = Math.max(1, Math.floor((height - top) / LINE_HEIGHT));
-  const lines = linesOf(facts, width, room).slice(0, room);
+  const top = topOf(height);
   const isNarrow = width < WIDTHS.words;
   const size = isNarrow ? "px-0.5 text-[10px] leading-[14px]" : width < WIDTHS.facts ? "px-1" : "px-1.5";
-  const markTop = top + 1 + (isNarrow && room > lines.length ? lines.length * LINE_HEIGHT : 0);
+  const markTop = top + 1 + (isNarrow && roomIn(height) > lines.length ? lines.length * LINE_HEIGHT : 0);
 
   return (
     <>

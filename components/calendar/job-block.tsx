@@ -15,7 +15,7 @@ import { useFormats } from "@/hooks/use-business";
 import { spanOf } from "@/lib/cache/derived";
 import { cn } from "@/lib/cn";
 import { formatClock } from "@/lib/formats";
-import { BlockFace, isSideways } from "./block-face";
+import { BlockFace, isSideways, linesThatFit } from "./block-face";
 import { frameOf } from "./geometry";
 
 /** A job that was called off is only an outline, so that its time does not look taken. */
@@ -51,11 +51,15 @@ export const JobBlock = memo(function JobBlock({ box, isLifted, onOpen }: JobBlo
   const span = spanOf(job);
   const services = servicesSummary(job.items);
   const style = styleOf(box);
+  const mark = isOverbooked ? OVERBOOKED : isScheduled ? undefined : STATUS_LOOK[job.status];
+  const facts = { vehicle, clientName, services, times: times(span) };
+  const lines = linesThatFit(facts, style.width, style.height, mark !== undefined);
+  const shown = lines.join(", ");
+  // The name starts with what is on show, which is what someone who steers by voice will say.
   const spoken = [
+    shown,
+    ...[vehicle && vehicleWithPlate(vehicle), clientName, services].filter((fact) => fact && !shown.includes(fact)),
     `${dayAndTime(span.start)} – ${end(span)}`,
-    vehicle && vehicleWithPlate(vehicle),
-    clientName,
-    services,
     STATUS_NAMES[job.status],
     isOverbooked && "Overbooked",
   ];
@@ -68,7 +72,10 @@ export const JobBlock = memo(function JobBlock({ box, isLifted, onOpen }: JobBlo
       accessibilityActions={isScheduled ? MOVE_ACTIONS : undefined}
       onAccessibilityAction={() => onOpen(job.id, "time")}
       onPress={() => onOpen(job.id)}
-      className={cn("absolute rounded-md bg-card", isLifted ? "opacity-30" : "active:opacity-60")}
+      className={cn(
+        "absolute rounded-md bg-card",
+        isLifted ? "border border-dashed border-muted" : "active:opacity-60",
+      )}
       style={style}
     >
       {/* A line that large text pushes past the bottom wraps out of sight, instead of being cut in half. */}
@@ -79,14 +86,11 @@ export const JobBlock = memo(function JobBlock({ box, isLifted, onOpen }: JobBlo
           isSideways(style.width) ? "items-center rounded-[3px]" : "flex-wrap rounded-md",
           isInWorkshop(job.status) && (isSideways(style.width) ? "border-t-2" : "border-l-[3px]"),
           isOverbooked && "border-bad",
+          // Not removed: a browser ends a touch whose element has left the page.
+          isLifted && "opacity-0",
         )}
       >
-        <BlockFace
-          facts={{ vehicle, clientName, services, times: times(span) }}
-          width={style.width}
-          height={style.height}
-          mark={isOverbooked ? OVERBOOKED : isScheduled ? undefined : STATUS_LOOK[job.status]}
-        />
+        <BlockFace lines={lines} width={style.width} height={style.height} mark={mark} />
       </Box>
     </Press>
   );

@@ -29,7 +29,7 @@ export const MonthCell = memo(function MonthCell({ agenda, isToday, isChosen, is
 
   return (
     <Touchable
-      aria-label={`${formatDay(agenda.day, "long")}, ${loadWords(agenda)}${isChosen ? ", chosen" : ""}`}
+      aria-label={`${Number(agenda.day.slice(8))}, ${loadWords(agenda)}, ${formatDay(agenda.day, "long")}${isChosen ? ", chosen" : ""}`}
       className={cn(
         "grow items-center justify-center rounded-xl border pb-1.5 pt-0.5",
         isTall && "min-h-20 gap-1",

@@ -25,7 +25,7 @@ export function WeekHeading({ agendas, today, columnWidth, onDay }: WeekHeadingP
         <Touchable
           // The headings stay mounted from week to week.
           key={index}
-          aria-label={`${formatDay(agenda.day, "long")}, ${loadWords(agenda)}`}
+          aria-label={`${formatDay(agenda.day, "weekday")} ${Number(agenda.day.slice(8))}, ${loadWords(agenda)}`}
           className="flex-1 items-center gap-px pb-1.5 pt-0.5"
           onPress={() => onDay(agenda.day)}
         >

@@ -7,6 +7,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { Category } from "@/core/records";
+import { counted } from "@/core/text";
 import { useAction } from "@/hooks/use-action";
 import { updateRecord } from "@/lib/api/writes";
 import { useCache } from "@/lib/cache/store";
@@ -40,7 +41,7 @@ export function CategoriesSheet({ onClose }: { onClose: () => void }) {
         {sections.map(({ category, services }, place) => (
           <Box key={category.id} className="flex-row items-center border-t border-line py-1">
             <Touchable
-              aria-label={`Edit ${category.name}`}
+              aria-label={`Edit ${category.name}, ${counted(services.length, "service")}`}
               className="flex-1 flex-row items-center gap-2"
               onPress={() => setEditing({ category })}
             >

@@ -12,6 +12,8 @@ export interface ElementProps extends Pick<
   ViewProps,
   "className" | "role" | "testID" | "children" | "accessible" | Aria
 > {
+  /** Out of the keyboard's reach, in a browser. */
+  inert?: boolean;
   style?: { [Name in Geometry]?: Extract<ViewStyle[Name], number | `${number}%`> };
 }
 
