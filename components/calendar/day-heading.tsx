@@ -16,10 +16,10 @@ function NextJob({ job, onPress }: { job: Appointment; onPress: () => void }) {
   const { clientName, vehicle } = useParties(job);
   return (
     <Touchable className="flex-1 items-end justify-center" onPress={onPress}>
-      <Text variant="tiny" tone="muted" figures>
+      <Text variant="tiny" tone="muted" figures maxFontSizeMultiplier={1.3}>
         Up next, {time(spanOf(job).start)}
       </Text>
-      <Text variant="label" numberOfLines={1} className="max-w-full">
+      <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3} className="max-w-full">
         {vehicle ? vehicleName(vehicle) : clientName}
       </Text>
     </Touchable>
@@ -56,7 +56,7 @@ export function DayHeading({ agenda, onBook, onJob }: DayHeadingProps) {
   return (
     <Box className="min-h-11 flex-row items-center gap-4 px-gutter">
       <Box className="shrink gap-1 py-1">
-        <Text variant="label" figures>
+        <Text variant="label" figures maxFontSizeMultiplier={1.3}>
           {loadWords(agenda)}
         </Text>
         <LoadBar agenda={agenda} className="w-32" />

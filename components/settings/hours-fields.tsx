@@ -58,7 +58,7 @@ function DayRow({ hours, error, onChange }: DayRowProps) {
           onChange={(isOpen) => onChange({ isOpen })}
         />
         {hours.isOpen ? (
-          <Box className="min-w-[14rem] flex-1 flex-row gap-1.5">
+          <Box className="shrink grow basis-[14rem] flex-row gap-1.5">
             <MomentField
               mode="time"
               label={`${name} opens`}
