@@ -4,6 +4,7 @@ import { act, renderAsync, screen } from "@testing-library/react-native";
 import { colorScheme } from "nativewind";
 import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from "react-native";
 
+import { Icon, ICON_FONT } from "./icon";
 import { Text } from "./text";
 
 const styleOf = (testID) => StyleSheet.flatten(screen.getByTestId(testID).props.style);
@@ -36,7 +37,7 @@ test("text has its font, size, line height and colour", async () => {
     lineHeight: 16,
     letterSpacing: expect.closeTo(0.8),
     textTransform: "uppercase",
-    fontVariant: ["tabular-nums"],
+    fontVariant: "tabular-nums",
     color: "rgba(17, 24, 39, 1)",
   });
 });
@@ -56,11 +57,23 @@ test("the view that avoids the keyboard, which every screen stands in, takes its
   expect(styleOf("box")).toMatchObject({ flexGrow: 1, alignItems: "center", paddingBottom: 0 });
 });
 
+test("a narrow block's text is turned, and an icon has its font", async () => {
+  await renderAsync(
+    <View>
+      <Text testID="text" className="rotate-90" />
+      <Icon name="check" tone="brand" />
+    </View>,
+  );
+  expect(styleOf("text").transform).toContainEqual({ rotate: "90deg" });
+  const icon = screen.getByText("\ue5ca", { includeHiddenElements: true });
+  expect(StyleSheet.flatten(icon.props.style)).toMatchObject({ fontFamily: Object.keys(ICON_FONT)[0], fontSize: 20 });
+});
+
 test("no class but these remounts its view, and loses its state, when it is added after the first render", () => {
   const { rules } = JSON.parse(readFileSync(process.env.TEST_STYLES, "utf8"))[Platform.OS];
   const remounting = Object.keys(rules).filter((name) =>
     ["variables", "animation", "container"].some((kind) => rules[name][kind]),
   );
-  // The shadows are never toggled. Tailwind takes "tabular-nums" from a `fontVariant`, and it is no view's class.
-  expect(remounting.sort()).toEqual(["shadow-lg", "shadow-md", "tabular-nums"]);
+  // The turn and the shadows are never toggled. Tailwind takes "tabular-nums" from a `fontVariant`, and it is no view's class.
+  expect(remounting.sort()).toEqual(["rotate-90", "shadow-lg", "shadow-md", "tabular-nums"]);
 });
