@@ -1,3 +1,4 @@
+import type { Vehicle } from "./records";
 import { fold } from "./search";
 
 /** Enough to tell subscribers apart, and short enough that "+44 7700 900123" and "07700 900123" agree. */
@@ -26,3 +27,11 @@ type Identity = ReturnType<typeof identityOf>;
 /** The most telling detail that two entries share. */
 export const sharedDetail = (a: Identity, b: Identity): keyof Person | undefined =>
   (["phone", "email", "plate", "name"] as const).find((detail) => a[detail] !== "" && a[detail] === b[detail]);
+
+type Car = Pick<Vehicle, "make" | "model" | "plate">;
+
+/** By plate where both have one, else by make and model. */
+export const isSameVehicle = (a: Car, b: Car): boolean =>
+  a.plate?.trim() && b.plate?.trim()
+    ? fold(a.plate) === fold(b.plate)
+    : fold(a.make + a.model) === fold(b.make + b.model);

@@ -142,8 +142,24 @@ describe("the client step", () => {
     await field(page, "Phone").fill("+44 7700 900123");
     await see(page, "Ana Díaz has the same phone.");
     await press(page, "Use Ana Díaz");
-    await serviceChoice(page, "Oil change").waitFor();
+    await page.getByRole("radio", { name: "VW Golf · AB12 CDE", checked: false }).waitFor();
     expect(await shop.list("/clients")).toHaveLength(1);
+  });
+
+  test.each([
+    [{ Make: "Ford", Model: "Fiesta" }, "Ford Fiesta", 2],
+    [{ Plate: "ab12cde" }, "VW Golf", 1],
+  ])("a known client who comes with %j is booked with that car", async (typed, car, cars) => {
+    const shop = await app.shop();
+    await stock(shop);
+    const page = await app.open(shop, "appointments/new");
+    await press(page, "New client");
+    for (const [name, text] of Object.entries({ Name: "ana diaz", ...typed })) await field(page, name).fill(text);
+    await press(page, "Use Ana Díaz");
+    await serviceChoice(page, "Oil change").waitFor();
+    await openTab(page, "Summary");
+    await see(page, car);
+    expect(await shop.list("/vehicles")).toHaveLength(cars);
   });
 });
 

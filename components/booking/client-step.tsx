@@ -13,7 +13,7 @@ import { List } from "@/components/ui/list";
 import { ScrollBody, useContentStyle } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { vehicleWithPlate } from "@/core/names";
-import type { Client } from "@/core/records";
+import type { Client, Vehicle } from "@/core/records";
 import { matcherFor } from "@/core/search";
 import { vehicleKey, vehiclesOf } from "@/lib/cache/derived";
 import { useCache } from "@/lib/cache/store";
@@ -30,20 +30,27 @@ export function ClientStep({ booking }: { booking: Booking }) {
   const { client } = useParties(booking.draft);
   const [isChanging, setChanging] = useState(false);
 
-  function pick({ id: clientId }: Client, search: string, isNew = false) {
-    const own = vehiclesOf(useCache.getState().vehicles, clientId);
-    const found = own.filter((vehicle) => matcherFor(search)(vehicleKey(vehicle)));
-    const [only] = [own, found].find(({ length }) => length === 1) ?? [];
+  /** With `vehicleId` undefined, the vehicle is still to be asked for. */
+  function pick({ id: clientId }: Client, vehicleId: string | null | undefined) {
     setChanging(false);
-    if (only || (isNew && own.length === 0)) booking.advance({ clientId, vehicleId: only?.id ?? null });
-    else booking.edit({ clientId, vehicleId: null });
+    if (vehicleId === undefined) booking.edit({ clientId, vehicleId: null });
+    else booking.advance({ clientId, vehicleId });
   }
 
   if (!client || isChanging) return <ClientSearch onPick={pick} />;
   return <VehicleChoice booking={booking} client={client} onChangeClient={() => setChanging(true)} />;
 }
 
-function ClientSearch({ onPick }: { onPick: (client: Client, search: string, isNew?: boolean) => void }) {
+const ownVehicles = ({ id }: Client) => vehiclesOf(useCache.getState().vehicles, id);
+
+/** A client's only vehicle, or the only one whose plate was searched for. */
+function obviousVehicle(client: Client, search: string): Vehicle | undefined {
+  const own = ownVehicles(client);
+  const found = own.filter((vehicle) => matcherFor(search)(vehicleKey(vehicle)));
+  return [own, found].find(({ length }) => length === 1)?.[0];
+}
+
+function ClientSearch({ onPick }: { onPick: (client: Client, vehicleId: string | null | undefined) => void }) {
   const [search, setSearch] = useState("");
   const [isAdding, setAdding] = useState(false);
   const clients = useCache((cache) => cache.clients);
@@ -54,7 +61,7 @@ function ClientSearch({ onPick }: { onPick: (client: Client, search: string, isN
   const others = found.slice(0, OTHERS_SHOWN + recent.length).filter((client) => !recent.includes(client));
   const unlisted = found.length - recent.length - others.length;
   const card = (client: Client) => (
-    <ClientCard key={client.id} client={client} onPress={() => onPick(client, search)} />
+    <ClientCard key={client.id} client={client} onPress={() => onPick(client, obviousVehicle(client, search)?.id)} />
   );
 
   return (
@@ -99,7 +106,9 @@ function ClientSearch({ onPick }: { onPick: (client: Client, search: string, isN
       {isAdding && (
         <NewClientSheet
           search={search}
-          onDone={(client) => onPick(client, "", true)}
+          onDone={(client, vehicle) =>
+            onPick(client, vehicle?.id ?? (ownVehicles(client).length === 0 ? null : undefined))
+          }
           onClose={() => setAdding(false)}
         />
       )}

@@ -4,10 +4,14 @@ import { z } from "zod";
 import { Overline } from "@/components/ui/card";
 import { FormSheet } from "@/components/ui/sheet";
 import { TextField } from "@/components/ui/text-field";
-import type { Client } from "@/core/records";
-import { clientSchema } from "@/core/schemas/clients";
+import { isSameVehicle } from "@/core/duplicates";
+import type { Client, Vehicle } from "@/core/records";
+import { clientSchema, type VehicleInput } from "@/core/schemas/clients";
+import { useAction } from "@/hooks/use-action";
 import { useForm, useTarget, type Form } from "@/hooks/use-form";
 import { createRecord, saveRecord } from "@/lib/api/writes";
+import { vehiclesOf } from "@/lib/cache/derived";
+import { useCache } from "@/lib/cache/store";
 import { newId } from "@/lib/ids";
 import { DuplicateNotice } from "./duplicate-notice";
 import { VehicleFields, vehicleFormSchema, vehicleValuesOf, type VehicleValues } from "./vehicle-fields";
@@ -77,8 +81,8 @@ function valuesFromSearch(typed: string): Partial<ClientValues & VehicleValues> 
 
 interface NewClientSheetProps {
   search?: string;
-  /** With the new client, or with the one who turned out to be there already. */
-  onDone: (client: Client) => void;
+  /** With the new client, or the one who turned out to be there already, and the vehicle if one was typed. */
+  onDone: (client: Client, vehicle?: Vehicle) => void;
   onClose: () => void;
 }
 
@@ -86,22 +90,32 @@ export function NewClientSheet({ search = "", onDone, onClose }: NewClientSheetP
   const [ids] = useState(() => ({ client: newId(), vehicle: newId() }));
   const form = useForm(newClientSchema, { ...clientValuesOf(), ...vehicleValuesOf(), ...valuesFromSearch(search) });
 
-  function finish(client: Client) {
+  const { run } = useAction();
+
+  function finish(client: Client, vehicle: Vehicle | undefined) {
     onClose();
-    onDone(client);
+    onDone(client, vehicle);
   }
+
+  const addVehicle = ({ id: clientId }: Client, vehicle: Omit<VehicleInput, "clientId"> | undefined) =>
+    vehicle && createRecord("vehicles", ids.vehicle, { ...vehicle, clientId });
 
   const save = () =>
     form.submit(async ({ client, vehicle }) => {
       const saved = await createRecord("clients", ids.client, client);
-      if (vehicle) await createRecord("vehicles", ids.vehicle, { ...vehicle, clientId: saved.id });
-      finish(saved);
+      finish(saved, await addVehicle(saved, vehicle));
     });
+
+  /** A client who is known already may well have come with another car. */
+  async function takeKnown(client: Client) {
+    const known = vehiclesOf(useCache.getState().vehicles, client.id).find((own) => isSameVehicle(own, form.values));
+    finish(client, known ?? (await addVehicle(client, vehicleFormSchema.safeParse(form.values).data)));
+  }
 
   return (
     <FormSheet title="New client" form={form} onSave={save} onClose={onClose}>
       <ContactFields form={form} autoFocus />
-      <DuplicateNotice typed={form.values} ownId={ids.client} onUse={finish} />
+      <DuplicateNotice typed={form.values} ownId={ids.client} onUse={(client) => run(() => takeKnown(client))} />
       <Overline className="mt-1">Vehicle, if known</Overline>
       <VehicleFields form={form} />
     </FormSheet>
