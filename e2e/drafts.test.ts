@@ -55,6 +55,32 @@ describe("two browsers on one appointment", () => {
     expect(await field(page, "Note").inputValue()).toBe("Theirs");
   });
 
+  test("a Complete that was overtaken shows by what, and Save then completes at the final price", async () => {
+    const { shop, path, stored } = await bookedShop();
+    const page = await app.open(shop, path);
+    await press(page, "Complete");
+    await field(page, "Final price (€)").fill("55");
+    await shop.call("PUT", `/${path}`, { version: (await stored()).version, note: "Theirs" });
+    await press(page, "Complete");
+    await see(page, "Note: none → “Theirs”");
+    await see(page, "Save to make it Completed");
+    await saveBooking(page);
+    expect(await stored()).toMatchObject({ status: "completed", totalMinor: 5500, note: "Theirs" });
+  });
+
+  test("when the other completed the job, its total stands and the note can still be saved", async () => {
+    const { shop, path, stored } = await bookedShop();
+    const page = await app.open(shop, path);
+    await field(page, "Note").fill("Mine");
+    await field(page, "Discount (€)").fill("5");
+    await shop.call("PUT", `/${path}`, { version: (await stored()).version, status: "completed" });
+    await press(page, "Save");
+    await see(page, "only a note can still be saved");
+    await expectTotals(page, "30 min · €40.00");
+    await saveBooking(page);
+    expect(await stored()).toMatchObject({ status: "completed", totalMinor: 4000, note: "Mine" });
+  });
+
   test("an untouched editor follows the other device", async () => {
     const { shop, path, stored } = await bookedShop();
     const page = await app.open(shop, path);
@@ -107,6 +133,49 @@ describe("a save counts once", () => {
     await see(page, "€40.00 added to the wallet");
     expect(await shop.list("/transactions")).toHaveLength(1);
   });
+});
+
+describe("a change that is taken back after its answer was lost", () => {
+  test("is not called saved while the appointment still holds it", async () => {
+    const { shop, path } = await bookedShop();
+    const page = await app.open(shop, path);
+    await field(page, "Discount (€)").fill("5");
+    await page.route("**/changes*", (route) => route.abort());
+    await loseNextAnswer(page, `${shop.serverUrl}/${path}`);
+    await press(page, "Save");
+    await see(page, "Try again when the connection is back");
+    await field(page, "Discount (€)").fill("");
+    await press(page, "Save");
+    await see(page, "Discount: none → 5.00");
+  });
+
+  test("is taken back in a form's record too", async () => {
+    const shop = await app.shop();
+    const { oil } = await stock(shop);
+    const page = await app.open(shop, "services");
+    await press(page, "Oil change");
+    await field(page, "Price (€)").fill("99");
+    await loseNextAnswer(page, `**/services/${oil.id}`);
+    await press(page, "Save");
+    await see(page, "Try again when the connection is back");
+    await field(page, "Price (€)").fill("40");
+    await press(page, "Save");
+    await page.getByRole("dialog").waitFor({ state: "detached" });
+    expect((await shop.call("GET", `/services/${oil.id}`)).priceMinor).toBe(4000);
+  });
+});
+
+test("a slow save leaves the screen that is open by then", async () => {
+  const { shop, id, path } = await bookedShop();
+  const page = await app.open(shop);
+  await page.getByTestId(`block-${id}`).click();
+  const held = new Promise((resolve) => page.route(`${shop.serverUrl}/${path}`, resolve));
+  await press(page, "Save");
+  await press(page, "Close");
+  await press(page, "Settings");
+  await (await held).continue();
+  await see(page, /^Saved$/);
+  expect(await page.getByRole("heading", { name: "Settings" }).count()).toBe(1);
 });
 
 test("a refused token leads to sign-in, and the draft is still there afterwards", async () => {

@@ -11,10 +11,9 @@ import { StackHeader } from "@/components/ui/headers";
 import { useLeaveGuard } from "@/components/ui/leave-guard";
 import { Notice } from "@/components/ui/notice";
 import { Screen, ScrollBody } from "@/components/ui/screen";
-import { changedFields } from "@/core/lists";
 import { useBusiness } from "@/hooks/use-business";
 import { useForm } from "@/hooks/use-form";
-import { saveBusiness } from "@/lib/api/writes";
+import { editsOf, saveBusiness } from "@/lib/api/writes";
 import { showToast } from "@/lib/toast";
 
 export function SettingsScreen() {
@@ -27,7 +26,7 @@ export function SettingsScreen() {
   const save = () =>
     form.submit(async (input) => {
       if (!(await confirmSettings(opened, input))) return;
-      await saveBusiness(changedFields(opened, input));
+      await saveBusiness(editsOf(opened, input));
       showToast("Settings saved");
       leave(navigation.goBack);
     });

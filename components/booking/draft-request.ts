@@ -1,12 +1,11 @@
 import { fieldErrorsOf } from "@/core/errors";
-import { changedFields } from "@/core/lists";
 import type { Money } from "@/core/money";
 import type { Appointment } from "@/core/records";
 import { appointmentChangeSchema, appointmentSchema } from "@/core/schemas/appointments";
 import { ApiError } from "@/lib/api/error";
 import { createRecord, updateRecord } from "@/lib/api/writes";
 import type { BookingStep } from "@/lib/routes";
-import { draftOf, readDiscount, type Draft } from "./draft";
+import { readDiscount, type Draft } from "./draft";
 
 /** The step on which each field of the API is edited. Any other field is on the summary. */
 const STEP_OF_FIELD: Record<string, BookingStep> = {
@@ -59,8 +58,9 @@ export async function sendDraft({ draft, base, newId, bookAnyway, money }: Savin
     if (!booking.success) throw invalid(fieldErrorsOf(booking.error));
     return createRecord("appointments", newId, booking.data);
   }
-  const changes = changedFields(fieldsOf(draftOf(base, money), money, base), fields);
-  const change = appointmentChangeSchema.safeParse({ ...changes, version: base.version, bookAnyway });
+  // All of it, and not only what differs from `base`: a try whose answer was lost may have changed the rest.
+  const clientId = fields.clientId ?? undefined;
+  const change = appointmentChangeSchema.safeParse({ ...fields, clientId, version: base.version, bookAnyway });
   if (!change.success) throw invalid(fieldErrorsOf(change.error));
   return updateRecord("appointments", base.id, change.data);
 }

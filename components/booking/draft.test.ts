@@ -18,3 +18,15 @@ test("a vehicle never ends up with another client", () => {
   });
   expect(rebased({ ...opened, note: "" }, opened, theirs)).toMatchObject({ clientId: "ben", vehicleId: "transit" });
 });
+
+test("a status that was asked for stays only while it can still be reached", () => {
+  const completing = { ...opened, status: "completed", discount: "5" };
+  expect(rebased(completing, opened, { ...opened, start: 2000 })).toEqual({ ...completing, start: 2000 });
+  expect(rebased(completing, opened, { ...opened, status: "no_show" })).toEqual({ ...opened, status: "no_show" });
+});
+
+test("a rebooking keeps its new time", () => {
+  const cancelled = { ...opened, status: "cancelled" };
+  const mine = { ...opened, start: 2000 };
+  expect(rebased(mine, cancelled, { ...cancelled, note: "Called" })).toEqual({ ...mine, note: "Called" });
+});

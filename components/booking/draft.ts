@@ -2,6 +2,7 @@ import type { DraftLine } from "@/core/lines";
 import { changedFields } from "@/core/lists";
 import type { Money } from "@/core/money";
 import type { Appointment, Status } from "@/core/records";
+import { canBecome } from "@/core/statuses";
 import type { Reading } from "@/core/text";
 import type { BookingStep } from "@/lib/routes";
 
@@ -55,10 +56,18 @@ export function missingSteps({ clientId, items, start }: Draft): BookingStep[] {
   return STEPS.filter((step) => isMissing[step]);
 }
 
-/** `mine` carried over from the draft that it was made `from` onto a newer one. Where both changed a part, mine stays. */
+/**
+ * `mine` carried over from the draft that it was made `from` onto a newer one. Where both changed a part, mine stays,
+ * unless the newer status locks that part: such a draft could never be saved.
+ */
 export function rebased(mine: Draft, from: Draft, onto: Draft): Draft {
-  const changes = changedFields(from, mine);
+  const { status: wanted, ...changes } = changedFields(from, mine);
+  const status = wanted && canBecome(onto.status, wanted) ? wanted : onto.status;
+  if (onto.status !== "scheduled") {
+    const isRebooking = onto.status === "cancelled" && status === "scheduled";
+    return { ...onto, status, note: changes.note ?? onto.note, start: (isRebooking && changes.start) || onto.start };
+  }
   // A vehicle makes sense only with its own client.
   const parties = "clientId" in changes || "vehicleId" in changes ? mine : onto;
-  return { ...onto, ...changes, clientId: parties.clientId, vehicleId: parties.vehicleId };
+  return { ...onto, ...changes, status, clientId: parties.clientId, vehicleId: parties.vehicleId };
 }

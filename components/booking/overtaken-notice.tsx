@@ -10,7 +10,11 @@ import type { Draft } from "./draft";
 import type { Booking } from "./use-booking";
 
 /** Shows what another device changed while this one held a draft. */
-export function OvertakenNotice({ booking: { overtaken, untouched, base, reset } }: { booking: Booking }) {
+export function OvertakenNotice({
+  booking: { overtaken, untouched, draft: mine, base, canEdit, reset },
+}: {
+  booking: Booking;
+}) {
   const { money, dayAndTime } = useFormats();
   const clients = useCache((cache) => cache.clients);
   const vehicles = useCache((cache) => cache.vehicles);
@@ -36,13 +40,14 @@ export function OvertakenNotice({ booking: { overtaken, untouched, base, reset }
     .filter(([part, now]) => now !== before[part])
     .map(([part, now]) => `${part}: ${before[part]} → ${now}`);
 
+  function advice(): string {
+    if (mine.status !== untouched.status) return `Save to make it ${STATUS_NAMES[mine.status]}, as you asked.`;
+    if (!canEdit) return "It is no longer scheduled, so of your changes only a note can still be saved.";
+    return "Your own changes are still here. Save again to keep them.";
+  }
+
   return (
-    <Notice
-      tone="caution"
-      icon="devices"
-      title="Changed on another device"
-      text={[...changes, "Your own changes are still here. Save again to keep them."]}
-    >
+    <Notice tone="caution" icon="devices" title="Changed on another device" text={[...changes, advice()]}>
       <Button label="Drop my changes" kind="neutral" compact onPress={() => reset(base)} />
     </Notice>
   );

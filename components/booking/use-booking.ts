@@ -69,7 +69,7 @@ export function useBooking({ stored, isGone = false, seed, firstStep }: BookingO
       return await sendDraft({ draft: next, base, newId: idIfNew, bookAnyway, money });
     } catch (error) {
       if (failedWith(error, "stale")) {
-        drafting.rebase(error.details.current as Appointment);
+        drafting.rebase(error.details.current as Appointment, changes);
         return refuse("summary", "Not saved yet: another device changed this appointment.");
       }
       if (failedWith(error, "conflict")) {

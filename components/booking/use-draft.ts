@@ -39,11 +39,15 @@ export function useDraft(stored: Appointment | undefined, seed: Partial<Draft> |
     isDirty,
     edit,
     reset: (base: Appointment | undefined) => setState(stateOf(base)),
-    rebase: (current: Appointment) =>
+    /** Takes in the version that made a save stale. The save carried `sent`, such as a status, on top of the draft. */
+    rebase(current: Appointment, sent: Partial<Draft>) {
+      // As it was when the save began: an untouched draft has followed the refresh since.
+      const from = state.untouched;
       setState(({ base, untouched, draft }) => {
+        const mine = { ...from, ...changedFields(untouched, draft), ...sent };
         const theirs = draftOf(current, money);
-        const overtaken = base ? untouched : draft;
-        return { base: current, untouched: theirs, draft: rebased(draft, untouched, theirs), overtaken };
-      }),
+        return { base: current, untouched: theirs, draft: rebased(mine, from, theirs), overtaken: base ? from : draft };
+      });
+    },
   };
 }

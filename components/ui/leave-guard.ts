@@ -16,6 +16,7 @@ export function useLeaveGuard(isDirty: boolean): (leave: () => void) => void {
 
   return (leave) => {
     isSaved.current = true;
-    leave();
+    // After a slow save the owner may be on another screen, which must stay.
+    if (navigation.isFocused()) leave();
   };
 }

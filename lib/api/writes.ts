@@ -9,6 +9,7 @@ import type { ClientInput, VehicleInput } from "@/core/schemas/clients";
 import type { TransactionInput } from "@/core/schemas/transactions";
 import { refresh } from "../cache/sync";
 import { OFFLINE } from "../connection";
+import { memoEach } from "../memo";
 import { ApiError, failedWith } from "./error";
 import { request } from "./request";
 
@@ -67,17 +68,26 @@ export async function createRecord<Name extends Resource>(resource: Name, id: st
 
 const FIRST_VERSION = 1;
 
+const fieldsSent = memoEach((_opened: object) => new Set<string>());
+
 /**
- * Saves a form. Of a record that was `opened`, only the fields that differ are sent,
- * so that another device's change to any other field survives.
+ * What a form changed in the record that it `opened`, so that another device's change to any other field survives.
+ * A field that was sent once is always sent again, since a try whose answer was lost may have stored it.
  */
+export function editsOf<Fields extends object>(opened: object, input: Fields): Partial<Fields> {
+  const sent = fieldsSent(opened);
+  for (const name of Object.keys(changedFields(opened, input))) sent.add(name);
+  return Object.fromEntries(Object.entries(input).filter(([name]) => sent.has(name))) as Partial<Fields>;
+}
+
+/** Saves a form, as a new record or as edits. */
 export function saveRecord<Name extends Exclude<Resource, "appointments">>(
   resource: Name,
   target: { id: string; opened: Stored<Name> | undefined },
   input: Input<Name>,
 ): Promise<Stored<Name>> {
   if (!target.opened) return createRecord(resource, target.id, input);
-  return write({ method: "PUT", url: `/${resource}/${target.id}`, data: changedFields(target.opened, input) });
+  return write({ method: "PUT", url: `/${resource}/${target.id}`, data: editsOf(target.opened, input) });
 }
 
 export async function deleteRecord(resource: Resource, id: string): Promise<void> {
