@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useDeferredValue, useState } from "react";
+import { useCallback, useState } from "react";
 
 import { ClientList } from "@/components/clients/client-list";
 import { NewClientSheet } from "@/components/clients/client-sheets";
@@ -15,8 +15,6 @@ export function ClientsTab() {
   const navigation = useNavigation();
   const hasClients = useCache(({ clients }) => clients.size > 0);
   const [search, setSearch] = useState("");
-  // The typed letter is drawn first, and the list follows.
-  const listedSearch = useDeferredValue(search);
   const [adding, setAdding] = useState<{ search?: string }>();
 
   const open = useCallback(({ id }: Client) => navigation.navigate("Client", { id }), [navigation]);
@@ -39,7 +37,7 @@ export function ClientsTab() {
               onChange={setSearch}
             />
           </Bar>
-          <ClientList search={listedSearch} onOpen={open} onAdd={addSearched} />
+          <ClientList search={search} onOpen={open} onAdd={addSearched} />
         </>
       ) : (
         <ScrollBody>

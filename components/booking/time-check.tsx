@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/text";
 import { nearestFits } from "@/core/availability";
 import { findClash, type Clash } from "@/core/clashes";
 import { timeNotices, type TimeNotice } from "@/core/hours";
-import { DELETED_CLIENT, vehicleName } from "@/core/names";
+import { vehicleName } from "@/core/names";
 import { spanFrom } from "@/core/spans";
 import { dayAt } from "@/core/zones";
 import { useBusiness, useFormats } from "@/hooks/use-business";
@@ -17,6 +17,7 @@ import { selectBusy, spanOf } from "@/lib/cache/derived";
 import { useCache, type Cache } from "@/lib/cache/store";
 import type { Formats } from "@/lib/formats";
 import { useFitQuery } from "./use-fit-query";
+import { partiesOf } from "./use-parties";
 
 /** A job at a time that is being considered. One that is already booked gives its id. */
 export interface PlacedJob {
@@ -57,9 +58,8 @@ function obstaclesOf(cache: Cache, { appointmentIds, timeOffIds }: Clash, { time
     .flatMap((id) => cache.appointments.get(id) ?? [])
     .sort((a, b) => spanOf(a).start - spanOf(b).start)
     .map((job) => {
-      const vehicle = cache.vehicles.get(job.vehicleId ?? "");
-      const client = cache.clients.get(job.clientId ?? "")?.name ?? DELETED_CLIENT;
-      return `${times(spanOf(job))} · ${client}${vehicle ? `, ${vehicleName(vehicle)}` : ""}`;
+      const { clientName, vehicle } = partiesOf(cache, job);
+      return `${times(spanOf(job))} · ${clientName}${vehicle ? `, ${vehicleName(vehicle)}` : ""}`;
     });
   const more = jobs.length > JOBS_NAMED ? [`and ${jobs.length - JOBS_NAMED} more`] : [];
   return [...away, ...jobs.slice(0, JOBS_NAMED), ...more];

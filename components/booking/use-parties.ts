@@ -1,10 +1,15 @@
+import { useShallow } from "zustand/react/shallow";
+
 import { DELETED_CLIENT } from "@/core/names";
 import type { Appointment } from "@/core/records";
-import { useCache } from "@/lib/cache/store";
+import { useCache, type Cache } from "@/lib/cache/store";
+
+type Job = Pick<Appointment, "clientId" | "vehicleId">;
 
 /** Whose job it is, and on which vehicle. */
-export function useParties({ clientId, vehicleId }: Pick<Appointment, "clientId" | "vehicleId">) {
-  const client = useCache(({ clients }) => (clientId ? clients.get(clientId) : undefined));
-  const vehicle = useCache(({ vehicles }) => (vehicleId ? vehicles.get(vehicleId) : undefined));
-  return { client, vehicle, clientName: client?.name ?? DELETED_CLIENT };
+export function partiesOf({ clients, vehicles }: Pick<Cache, "clients" | "vehicles">, { clientId, vehicleId }: Job) {
+  const client = clients.get(clientId ?? "");
+  return { client, vehicle: vehicles.get(vehicleId ?? ""), clientName: client?.name ?? DELETED_CLIENT };
 }
+
+export const useParties = (job: Job) => useCache(useShallow((cache) => partiesOf(cache, job)));

@@ -1,10 +1,14 @@
 import { memo } from "react";
 import { Pressable, type GestureResponderEvent } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 
+import { selectOverbooked } from "@/components/booking/use-overbooked";
 import { Box } from "@/components/ui/elements";
 import type { Day } from "@/core/dates";
 import type { DayLayout } from "@/core/day-layout";
 import type { Appointment } from "@/core/records";
+import { useFormats } from "@/hooks/use-business";
+import { useCache } from "@/lib/cache/store";
 import { DayShading } from "./day-shading";
 import { minutesAt } from "./geometry";
 import { NowLine } from "./hours";
@@ -36,6 +40,15 @@ const TAP_SLACK = 2;
 
 export const DayColumn = memo(function DayColumn({ column, width, isToday, liftedId, actions }: DayColumnProps) {
   const { agenda, layout } = column;
+  const formats = useFormats();
+  const known = useCache(
+    useShallow((cache) => ({
+      formats,
+      overbooked: selectOverbooked(cache),
+      clients: cache.clients,
+      vehicles: cache.vehicles,
+    })),
+  );
   const bookAt = (event: GestureResponderEvent) =>
     actions.onFreeTime(agenda.day, minutesAt(pressedY(event) + TAP_SLACK));
 
@@ -54,7 +67,7 @@ export const DayColumn = memo(function DayColumn({ column, width, isToday, lifte
         onPress={bookAt}
       />
       {layout.blocks.map((box) => (
-        <JobBlock key={box.job.id} box={box} isLifted={box.job.id === liftedId} onOpen={actions.onJob} />
+        <JobBlock key={box.job.id} box={box} known={known} isLifted={box.job.id === liftedId} onOpen={actions.onJob} />
       ))}
       {layout.counts.map((box) => (
         <CountBlock key={`${box.start} ${box.left}`} box={box} onPress={() => actions.onCount(agenda.day, box.jobs)} />

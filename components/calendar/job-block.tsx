@@ -1,8 +1,7 @@
 import { memo } from "react";
 
 import { STATUS_LOOK } from "@/components/booking/status-look";
-import { useIsOverbooked } from "@/components/booking/use-overbooked";
-import { useParties } from "@/components/booking/use-parties";
+import { partiesOf } from "@/components/booking/use-parties";
 import { Box, Press } from "@/components/ui/elements";
 import { Text } from "@/components/ui/text";
 import { isInWorkshop } from "@/core/agenda";
@@ -11,10 +10,10 @@ import { servicesSummary, vehicleWithPlate } from "@/core/names";
 import type { Status } from "@/core/records";
 import { STATUS_NAMES } from "@/core/statuses";
 import { counted } from "@/core/text";
-import { useFormats } from "@/hooks/use-business";
 import { spanOf } from "@/lib/cache/derived";
+import type { Cache } from "@/lib/cache/store";
 import { cn } from "@/lib/cn";
-import { formatClock } from "@/lib/formats";
+import { formatClock, type Formats } from "@/lib/formats";
 import { BlockFace, isSideways, linesThatFit } from "./block-face";
 import { frameOf } from "./geometry";
 
@@ -38,15 +37,17 @@ function styleOf(box: Block | Count) {
 
 interface JobBlockProps {
   box: Block;
+  /** Handed down, because a week has a hundred blocks and each subscription to the cache adds to their cost. */
+  known: { formats: Formats; overbooked: ReadonlySet<string> } & Pick<Cache, "clients" | "vehicles">;
   isLifted: boolean;
   onOpen: (id: string, step?: "time") => void;
 }
 
-export const JobBlock = memo(function JobBlock({ box, isLifted, onOpen }: JobBlockProps) {
+export const JobBlock = memo(function JobBlock({ box, known, isLifted, onOpen }: JobBlockProps) {
   const { job } = box;
-  const { dayAndTime, end, times } = useFormats();
-  const { clientName, vehicle } = useParties(job);
-  const isOverbooked = useIsOverbooked(job.id);
+  const { dayAndTime, end, times } = known.formats;
+  const { clientName, vehicle } = partiesOf(known, job);
+  const isOverbooked = known.overbooked.has(job.id);
   const isScheduled = job.status === "scheduled";
   const span = spanOf(job);
   const services = servicesSummary(job.items);

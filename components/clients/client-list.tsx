@@ -1,4 +1,4 @@
-import { memo, useCallback, useEffect, useRef } from "react";
+import { memo, useCallback } from "react";
 import { FlatList } from "react-native";
 
 import { Box } from "@/components/ui/elements";
@@ -18,10 +18,6 @@ interface ClientListProps {
 export const ClientList = memo(function ClientList({ search, onOpen, onAdd }: ClientListProps) {
   const found = useFoundClients(search);
 
-  const list = useRef<FlatList<Client>>(null);
-  // As a clean-up it runs for each new search, and not on opening, where it would force a layout.
-  useEffect(() => () => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
-
   const renderItem = useCallback(
     ({ item }: { item: Client }) => (
       <Box className="pb-2">
@@ -33,7 +29,8 @@ export const ClientList = memo(function ClientList({ search, onOpen, onAdd }: Cl
 
   return (
     <FlatList
-      ref={list}
+      // A new list starts at its top, and draws only a screenful before it is shown.
+      key={search}
       data={found}
       renderItem={renderItem}
       initialNumToRender={8}
