@@ -1,7 +1,7 @@
 import type { AxiosRequestConfig } from "axios";
 
 import { changedFields } from "@/core/lists";
-import type * as Records from "@/core/records";
+import * as Records from "@/core/records";
 import type { AppointmentChange, AppointmentInput } from "@/core/schemas/appointments";
 import type { BusinessInput, TimeOffInput } from "@/core/schemas/business";
 import type { CategoryInput, PackageInput, ServiceInput } from "@/core/schemas/catalogue";
@@ -61,12 +61,10 @@ export async function createRecord<Name extends Resource>(resource: Name, id: st
     if (!failedWith(error, "stale")) throw error;
     // An earlier try got through though its answer was lost, and the draft has changed since.
     const { version } = error.details.current as { version?: number };
-    if (version !== undefined && version > FIRST_VERSION) throw error;
+    if (version !== undefined && version > Records.FIRST_VERSION) throw error;
     return write<Stored<Name>>({ method: "PUT", url: `/${resource}/${id}`, data: { ...input, version } });
   }
 }
-
-const FIRST_VERSION = 1;
 
 const fieldsSent = memoEach((_opened: object) => new Set<string>());
 

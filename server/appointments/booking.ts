@@ -1,4 +1,4 @@
-import type { Appointment } from "@/core/records";
+import { FIRST_VERSION, type Appointment } from "@/core/records";
 import type { AppointmentChange, AppointmentInput } from "@/core/schemas/appointments";
 import { totalsOf } from "@/core/totals";
 
@@ -32,7 +32,7 @@ export function book(shop: Shop, id: string, { items, bookAnyway, ...fields }: A
     status: "scheduled",
     reminderSentAt: null,
     reminderFailed: false,
-    version: 1,
+    version: FIRST_VERSION,
     updatedAt: shop.now,
   });
   if (!bookAnyway) checkBayIsFree(shop, appointment);

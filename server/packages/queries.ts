@@ -1,5 +1,6 @@
 import { getTableColumns, sql } from "drizzle-orm";
 
+import { packagesWithout } from "@/core/packages";
 import type { PageQuery } from "@/core/schemas/queries";
 
 import type { Shop } from "../context";
@@ -28,11 +29,10 @@ export function resendPackagesWith(shop: Shop, serviceId: string): void {
   for (const { id, name } of packagesWith(shop, serviceId)) packageStore.update(shop, id, { name });
 }
 
-/** A package that is left empty goes too. */
 export function dropFromPackages(shop: Shop, serviceId: string): void {
-  for (const { id, serviceIds } of packagesWith(shop, serviceId)) {
-    const left = serviceIds.filter((other) => other !== serviceId);
-    if (left.length > 0) packageStore.update(shop, id, { serviceIds: left });
-    else packageStore.remove(shop, id);
+  const { shrunk, emptied } = packagesWithout(packagesWith(shop, serviceId), serviceId);
+  for (const { id, serviceIds } of shrunk) {
+    packageStore.update(shop, id, { serviceIds: serviceIds.filter((other) => other !== serviceId) });
   }
+  for (const { id } of emptied) packageStore.remove(shop, id);
 }
