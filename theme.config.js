@@ -1,4 +1,7 @@
-/** Every colour of the app. A name ending in `-ink` is the shade for text, which keeps 4.5:1 on its own tint. */
+/**
+ * Every colour of the app. A name ending in `-ink` is the shade for text, which keeps 4.5:1 on its own tint.
+ * One ending in `-fill` is a tint that nothing shows through.
+ */
 const colours = {
   brand: { light: "#4A7C59", dark: "#6AAF80" },
   "brand-ink": { light: "#3B6648", dark: "#7DBD91" },
@@ -13,12 +16,14 @@ const colours = {
   line: { light: "#E5EDE8", dark: "#243547" },
   good: { light: "#22C55E", dark: "#4ADE80" },
   "good-ink": { light: "#166534", dark: "#4ADE80" },
+  "good-fill": { light: "#D3F3DF", dark: "#204842" },
   caution: { light: "#F59E0B", dark: "#FBBF24" },
   "caution-ink": { light: "#92400E", dark: "#FBBF24" },
   bad: { light: "#EF4444", dark: "#F87171" },
   "bad-ink": { light: "#B91C1C", dark: "#FA8A8A" },
   info: { light: "#60A5FA", dark: "#60A5FA" },
   "info-ink": { light: "#1D4ED8", dark: "#74B1FB" },
+  "info-fill": { light: "#DFEDFE", dark: "#243C5B" },
   toast: { light: "#1F2937", dark: "#2B4059" },
   "on-dark": { light: "#FFFFFF", dark: "#FFFFFF" },
   "on-dark-accent": { light: "#BFE3A1", dark: "#BFE3A1" },

@@ -60,11 +60,11 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
-/** In a browser a closed tab lies behind the open one, where the Tab key would still find it. */
+/** In a browser a closed tab lies behind the open one, where it would still be painted, and found by the Tab key. */
 function TabFrame({ routeKey, children }: { routeKey: string; children: ReactNode }) {
   const isOpen = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
   return (
-    <Box inert={!isOpen} className="flex-1">
+    <Box className={isOpen ? "flex-1" : "dormant flex-1"}>
       <ScreenBoundary>{children}</ScreenBoundary>
     </Box>
   );

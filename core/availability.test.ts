@@ -41,13 +41,13 @@ describe("nextDaysThatFit", () => {
   const awayUntil = (day) => query({ busy: [{ start: 0, end: at("00:00", day), allBays: true }] });
 
   test("skips full and closed days, and never looks back", () => {
-    const days = nextDaysThatFit(awayUntil("2030-07-05"), "2030-06-01").map(({ date }) => date);
-    expect(days.slice(0, 3)).toEqual(["2030-07-05", "2030-07-08", "2030-07-09"]);
+    const days = nextDaysThatFit(awayUntil("2030-07-05"), 3, "2030-06-01").map(({ date }) => date);
+    expect(days).toEqual(["2030-07-05", "2030-07-08", "2030-07-09"]);
   });
 
   test("looks 60 days ahead and no further", () => {
-    expect(nextDaysThatFit(awayUntil("2030-08-30")).map(({ date }) => date)).toEqual(["2030-08-30"]);
-    expect(nextDaysThatFit(awayUntil("2030-08-31"))).toEqual([]);
+    expect(nextDaysThatFit(awayUntil("2030-08-30"), 3).map(({ date }) => date)).toEqual(["2030-08-30"]);
+    expect(nextDaysThatFit(awayUntil("2030-08-31"), 3)).toEqual([]);
   });
 });
 

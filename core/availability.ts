@@ -1,20 +1,23 @@
 import { addDays, daysBetween, type Day } from "./dates";
 import { openSpan } from "./hours";
 import { fullSpans } from "./load";
-import { suggestSlots, type DaySlots, type SlotQuery } from "./slots";
+import { slotSweep, suggestSlots, type DaySlots, type FitQuery } from "./slots";
 import { minutesOf, spansOutside, type Span } from "./spans";
 import { dayAt } from "./zones";
 
 export const LOOK_AHEAD_DAYS = 60;
 
-/** A job and a workshop, with the days left open. */
-export type FitQuery = Omit<SlotQuery, "from" | "days">;
-
-/** The days that have a slot, looking ahead from `from`, or from today if that is later. */
-export function nextDaysThatFit(query: FitQuery, from?: Day): DaySlots[] {
+/** The first `count` days that have a slot, looking ahead from `from`, or from today if that is later. */
+export function nextDaysThatFit(query: FitQuery, count: number, from?: Day): DaySlots[] {
   const today = dayAt(query.now, query.business.timeZone);
-  const days = suggestSlots({ ...query, from: from && from > today ? from : today, days: LOOK_AHEAD_DAYS + 1 });
-  return days.filter(({ starts }) => starts.length > 0);
+  const first = from && from > today ? from : today;
+  const slotsOn = slotSweep(query);
+  const days: DaySlots[] = [];
+  for (let ahead = 0; ahead <= LOOK_AHEAD_DAYS && days.length < count; ahead++) {
+    const slots = slotsOn(addDays(first, ahead));
+    if (slots.starts.length > 0) days.push(slots);
+  }
+  return days;
 }
 
 /** The slots closest to a wanted start, one on either side. */
@@ -28,7 +31,7 @@ export function nearestFits(query: FitQuery, wanted: number): { earlier?: number
     earlier: startsOf(before)
       .filter((start) => start < wanted)
       .at(-1),
-    later: startsOf(nextDaysThatFit(query, day)).find((start) => start > wanted),
+    later: startsOf(nextDaysThatFit(query, 2, day)).find((start) => start > wanted),
   };
 }
 

@@ -20,8 +20,15 @@ export interface DaySlots {
   freeBays: number[];
 }
 
+/** A job and a workshop, with the days left open. */
+export type FitQuery = Omit<SlotQuery, "from" | "days">;
+
 /** The starts at which a job fits inside the working hours with a bay free throughout. One entry a day. */
-export function suggestSlots({ business, busy, from, days, durationMin, now }: SlotQuery): DaySlots[] {
+export const suggestSlots = (query: SlotQuery): DaySlots[] =>
+  consecutiveDays(query.from, query.days).map(slotSweep(query));
+
+/** Gives the slots of one day after another. The days must come in order. */
+export function slotSweep({ business, busy, durationMin, now }: FitQuery): (date: Day) => DaySlots {
   const loads = loadOverTime(busy, business.capacity);
   const step = business.slotStepMin * MINUTE;
   const duration = durationMin * MINUTE;
@@ -38,7 +45,7 @@ export function suggestSlots({ business, busy, from, days, durationMin, now }: S
     }
   }
 
-  return consecutiveDays(from, days).map((date) => {
+  return (date) => {
     const slots: DaySlots = { date, starts: [], freeBays: [] };
     const open = openSpan(business, date);
     if (!open) return slots;
@@ -49,5 +56,5 @@ export function suggestSlots({ business, busy, from, days, durationMin, now }: S
       slots.freeBays.push(free);
     }
     return slots;
-  });
+  };
 }

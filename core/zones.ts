@@ -9,9 +9,13 @@ export const zoneNames = (): string[] => moment.tz.names();
 export const knownZoneName = (name: string): string | undefined =>
   zoneNames().find((known) => known.toLowerCase() === name.toLowerCase());
 
+/** moment tidies the name on every call, which costs more than the arithmetic that follows. */
+const zonesByName = new Map<string, moment.MomentZone>();
+
 function zoneNamed(name: string) {
-  const zone = moment.tz.zone(name);
+  const zone = zonesByName.get(name) ?? moment.tz.zone(name);
   if (!zone) throw new RangeError(`Unknown time zone: ${name}`);
+  zonesByName.set(name, zone);
   return zone;
 }
 

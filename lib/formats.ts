@@ -16,8 +16,14 @@ const DAY_PATTERNS = {
   month: "MMMM YYYY",
 } as const;
 
-export const formatDay = (day: Day, style: keyof typeof DAY_PATTERNS = "short"): string =>
-  moment.utc(utcMidnight(day)).format(DAY_PATTERNS[style]);
+/** Every job of a day asks for the same text, and moment is slow to make it. */
+const dayTexts = new Map<string, string>();
+
+export function formatDay(day: Day, style: keyof typeof DAY_PATTERNS = "short"): string {
+  const text = dayTexts.get(day + style) ?? moment.utc(utcMidnight(day)).format(DAY_PATTERNS[style]);
+  dayTexts.set(day + style, text);
+  return text;
+}
 
 /** "Today", "Tomorrow", "Thu 7 Jan", and with the year where that is not this one. */
 export function formatDayFrom(today: Day, day: Day): string {

@@ -23,12 +23,12 @@
       }
       /* What components/ui/elements.web.tsx draws, laid out as on a phone. Any utility class overrides these. */
       :where(.box, .words) {
-        position: relative;
         flex-shrink: 0;
         min-width: 0;
         text-align: start;
       }
       :where(.box) {
+        position: relative;
         display: flex;
         flex-direction: column;
         align-items: stretch;
@@ -47,15 +47,17 @@
         overflow-wrap: break-word;
       }
       :where(.one-line) {
-        overflow: hidden;
+        overflow: clip;
         white-space: nowrap;
         text-overflow: ellipsis;
       }
-      :where(.some-lines) {
-        display: -webkit-box;
-        overflow: hidden;
-        -webkit-box-orient: vertical;
-        -webkit-line-clamp: var(--lines);
+      /* It looks the same, and spares the browser a scroll area for each. */
+      .box.overflow-hidden {
+        overflow: clip;
+      }
+      /* Out of sight and out of the keyboard's reach, with its layout and scroll position kept. */
+      .dormant {
+        content-visibility: hidden;
       }
       /* Inside the edge, since cards and lists clip what is outside it. */
       :focus-visible {

@@ -4,8 +4,9 @@ import { ScrollView } from "react-native";
 
 import { AppointmentList } from "@/components/calendar/appointment-list";
 import { IconButton } from "@/components/ui/button";
-import { Chips, type Option } from "@/components/ui/chips";
+import { Chips } from "@/components/ui/chips";
 import { TabHeader } from "@/components/ui/headers";
+import type { Option } from "@/components/ui/radios";
 import { Bar, Screen } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/text-field";
 import type { Status } from "@/core/records";

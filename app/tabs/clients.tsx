@@ -6,15 +6,13 @@ import { NewClientSheet } from "@/components/clients/client-sheets";
 import { Button, IconButton } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { TabHeader } from "@/components/ui/headers";
-import { Bar, Screen, ScrollBody } from "@/components/ui/screen";
-import { SearchField } from "@/components/ui/text-field";
+import { Screen, ScrollBody } from "@/components/ui/screen";
 import type { Client } from "@/core/records";
 import { useCache } from "@/lib/cache/store";
 
 export function ClientsTab() {
   const navigation = useNavigation();
   const hasClients = useCache(({ clients }) => clients.size > 0);
-  const [search, setSearch] = useState("");
   const [adding, setAdding] = useState<{ search?: string }>();
 
   const open = useCallback(({ id }: Client) => navigation.navigate("Client", { id }), [navigation]);
@@ -28,17 +26,7 @@ export function ClientsTab() {
         <IconButton icon="add" kind="filled" label="New client" onPress={() => setAdding({})} />
       </TabHeader>
       {hasClients ? (
-        <>
-          <Bar className="pb-2">
-            <SearchField
-              label="Search clients"
-              placeholder="Name, phone or plate"
-              value={search}
-              onChange={setSearch}
-            />
-          </Bar>
-          <ClientList search={search} onOpen={open} onAdd={addSearched} />
-        </>
+        <ClientList onOpen={open} onAdd={addSearched} />
       ) : (
         <ScrollBody>
           <EmptyState

@@ -54,7 +54,7 @@ function When({ booking: { id, draft, totals, clash } }: { booking: Booking }) {
   const today = useToday();
   const query = useFitQuery(id, totals.durationMin);
   const isQuoting = draft.start === null && totals.durationMin > 0;
-  const earliest = useMemo(() => (isQuoting ? nextDaysThatFit(query)[0]?.starts[0] : undefined), [isQuoting, query]);
+  const earliest = useMemo(() => (isQuoting ? nextDaysThatFit(query, 1)[0]?.starts[0] : undefined), [isQuoting, query]);
   const when = (start: number) => `${formatDayFrom(today, dayAt(start, query.business.timeZone))}, ${time(start)}`;
 
   function text() {

@@ -12,11 +12,21 @@ import { SummaryStep } from "./summary-step";
 import { TimeStep } from "./time-step";
 import { useBooking, type BookingOptions } from "./use-booking";
 
-export function Editor({ firstDay, ...options }: BookingOptions & { firstDay?: Day }) {
+type EditorProps = BookingOptions & { firstDay?: Day };
+
+export function Editor(props: EditorProps) {
+  return (
+    <Screen kind="stack">
+      <Steps {...props} />
+    </Screen>
+  );
+}
+
+function Steps({ firstDay, ...options }: EditorProps) {
   const booking = useBooking(options);
   const { step, draft, edit, canMove } = booking;
   return (
-    <Screen kind="stack">
+    <>
       <StackHeader title={options.stored ? "Appointment" : "New appointment"} isForm>
         {canMove && (
           <Text variant="detail" tone="muted" maxFontSizeMultiplier={1.2}>
@@ -33,6 +43,6 @@ export function Editor({ firstDay, ...options }: BookingOptions & { firstDay?: D
       </Box>
       {(step === "time" || step === "summary") && <TimeWarnings booking={booking} />}
       <EditorFooter booking={booking} />
-    </Screen>
+    </>
   );
 }

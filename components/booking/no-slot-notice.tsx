@@ -1,7 +1,8 @@
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
-import { LOOK_AHEAD_DAYS, nextDaysThatFit, whyNoSlot, type FitQuery } from "@/core/availability";
+import { LOOK_AHEAD_DAYS, nextDaysThatFit, whyNoSlot } from "@/core/availability";
 import type { Day } from "@/core/dates";
+import type { FitQuery } from "@/core/slots";
 import { formatDuration } from "@/core/durations";
 import { minutesOf, overlaps, spanOfTimeOff } from "@/core/spans";
 import { spanOfDays } from "@/core/zones";
@@ -23,7 +24,7 @@ export function NoSlotNotice({ query, day, onDay, onPick }: NoSlotNoticeProps) {
   const today = useToday();
   const timeOff = useCache((cache) => cache.timeOff);
   const why = whyNoSlot(query, day);
-  const [next] = nextDaysThatFit(query, day);
+  const [next] = nextDaysThatFit(query, 1, day);
   const gap = why.reason === "full" ? why.longestGap : undefined;
 
   function reason(): string {

@@ -1,3 +1,5 @@
+import { memo } from "react";
+
 import { Button } from "@/components/ui/button";
 import { Bar } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/text-field";
@@ -12,7 +14,7 @@ interface SearchBarProps {
 }
 
 /** A step's search, beside the way to add what it does not find. */
-export function SearchBar({ addLabel, onAdd, ...search }: SearchBarProps) {
+export const SearchBar = memo(function SearchBar({ addLabel, onAdd, ...search }: SearchBarProps) {
   return (
     <Bar className="flex-row gap-2 pb-2">
       <SearchField {...search} className="flex-1" />
@@ -27,4 +29,4 @@ export function SearchBar({ addLabel, onAdd, ...search }: SearchBarProps) {
       />
     </Bar>
   );
-}
+});

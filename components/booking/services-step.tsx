@@ -1,21 +1,19 @@
-import { useCallback, useState } from "react";
+import { useCallback, useDeferredValue, useState } from "react";
 import { ScrollView } from "react-native";
 
 import { selectSections } from "@/components/catalogue/sections";
 import { ServiceSheet } from "@/components/catalogue/service-sheet";
 import { Card } from "@/components/ui/card";
 import { Chips } from "@/components/ui/chips";
-import { EmptyState } from "@/components/ui/empty-state";
-import { List } from "@/components/ui/list";
-import { Bar, ScrollBody, useContentStyle } from "@/components/ui/screen";
+import { Bar, ScrollBody } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { withCount } from "@/core/lines";
 import type { Service } from "@/core/records";
 import { useCache } from "@/lib/cache/store";
+import { ALL, ChoiceList, PACKAGES, PickedLines } from "./choice-list";
 import type { Draft, EditDraft } from "./draft";
 import { LineList } from "./line-list";
 import { SearchBar } from "./search-bar";
-import { ALL, PACKAGES, useChoiceRows } from "./use-choice-rows";
 
 const PICKED = "picked";
 
@@ -26,6 +24,7 @@ interface ServicesStepProps {
 
 export function ServicesStep({ items, edit }: ServicesStepProps) {
   const [search, setSearch] = useState("");
+  const searched = useDeferredValue(search);
   const [chosenFilter, setFilter] = useState(ALL);
   const [isAdding, setAdding] = useState(false);
   const sections = useCache(selectSections).filter(({ services }) => services.length > 0);
@@ -36,8 +35,7 @@ export function ServicesStep({ items, edit }: ServicesStepProps) {
     (service: Service, count: number) => edit((draft) => ({ items: withCount(draft.items, service, count) })),
     [edit],
   );
-  const rows = useChoiceRows({ items, edit, setCount, search, filter });
-  const contentStyle = useContentStyle();
+  const add = useCallback(() => setAdding(true), []);
 
   const filters = [
     { value: ALL, label: "All" },
@@ -48,13 +46,7 @@ export function ServicesStep({ items, edit }: ServicesStepProps) {
 
   return (
     <>
-      <SearchBar
-        label="Search services"
-        addLabel="New service"
-        value={search}
-        onChange={setSearch}
-        onAdd={() => setAdding(true)}
-      />
+      <SearchBar label="Search services" addLabel="New service" value={search} onChange={setSearch} onAdd={add} />
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"
@@ -87,19 +79,9 @@ export function ServicesStep({ items, edit }: ServicesStepProps) {
           </Text>
         </ScrollBody>
       ) : (
-        <List
-          key={filter}
-          rows={rows}
-          contentStyle={contentStyle}
-          empty={
-            <EmptyState
-              icon="build"
-              title={sections.length > 0 ? "No service matches" : "No services yet"}
-              hint="Add it here, and it joins your catalogue too."
-              action={{ label: "Add a service", icon: "add", onPress: () => setAdding(true) }}
-            />
-          }
-        />
+        <PickedLines value={items}>
+          <ChoiceList search={searched} filter={filter} edit={edit} onCount={setCount} onAdd={add} />
+        </PickedLines>
       )}
       {isAdding && (
         <ServiceSheet

@@ -28,7 +28,7 @@ export function TimeStep({ booking, firstDay }: { booking: Booking; firstDay?: D
   const { time } = useFormats();
   const today = useToday();
   const query = useFitQuery(id, totals.durationMin || slotStepMin);
-  const soonest = useMemo(() => nextDaysThatFit(query).slice(0, SOONEST_SHOWN), [query]);
+  const soonest = useMemo(() => nextDaysThatFit(query, SOONEST_SHOWN), [query]);
 
   // The day on show follows the chosen time, until the owner looks at another.
   const [browsed, setBrowsed] = useState<{ day: Day; whileAt: number | null }>();

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 
-import type { FitQuery } from "@/core/availability";
+import type { FitQuery } from "@/core/slots";
 import { useBusiness } from "@/hooks/use-business";
 import { useNow } from "@/hooks/use-now";
 import { selectBusy } from "@/lib/cache/derived";

@@ -1,12 +1,12 @@
-import { Box } from "@/components/ui/elements";
+import { Box, Words } from "@/components/ui/elements";
 import { Icon, type IconName } from "@/components/ui/icon";
-import { Text } from "@/components/ui/text";
 import type { Tone } from "@/components/ui/tones";
 import { vehicleName, vehicleWithPlate } from "@/core/names";
 import type { Vehicle } from "@/core/records";
 
 const LINE_HEIGHT = 14;
 const LETTER_WIDTH = 6.5;
+const SMALLEST_TEXT = "text-[10px] leading-[14px]";
 
 /** Below these widths a block's text is turned on its side, cut to single words, and given a line for each fact. */
 const WIDTHS = { sideways: 34, words: 64, facts: 190 };
@@ -54,50 +54,51 @@ interface BlockFaceProps {
   width: number;
   height: number;
   mark: { icon: IconName; tone: Tone } | undefined;
+  /** While the job is in the air. Its text is not removed: a browser ends a touch whose element has left the page. */
+  isBlank: boolean;
 }
 
-function SidewaysFace({ lines, width, height, mark }: BlockFaceProps) {
-  const length = sidewaysLength(height, mark !== undefined);
-  return (
-    <>
-      {mark && <Icon name={mark.icon} tone={mark.tone} size={Math.min(12, width - 3)} />}
-      {lines.length > 0 && (
-        <Text
-          variant="tiny"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1}
-          className="max-w-[2000px] rotate-90 text-[10px] leading-[14px]"
-          style={{ width: length, marginTop: (length - LINE_HEIGHT) / 2 + 2 }}
-        >
-          {lines.join(" · ")}
-        </Text>
-      )}
-    </>
-  );
-}
+/** A week has a hundred of these, so they draw with the bare elements and never merge class names. */
+export function BlockFace({ lines, width, height, mark, isBlank }: BlockFaceProps) {
+  const ink = isBlank ? "text-transparent" : "text-ink";
 
-export function BlockFace(props: BlockFaceProps) {
-  const { lines, width, height, mark } = props;
-  if (isSideways(width)) return <SidewaysFace {...props} />;
+  if (isSideways(width)) {
+    const length = sidewaysLength(height, mark !== undefined);
+    return (
+      <>
+        {mark && <Icon name={mark.icon} tone={mark.tone} size={Math.min(12, width - 3)} />}
+        {lines.length > 0 && (
+          <Words
+            numberOfLines={1}
+            maxFontSizeMultiplier={1}
+            className={`max-w-[2000px] rotate-90 font-strong ${SMALLEST_TEXT} ${ink}`}
+            style={{ width: length, marginTop: (length - LINE_HEIGHT) / 2 + 2 }}
+          >
+            {lines.join(" · ")}
+          </Words>
+        )}
+      </>
+    );
+  }
 
   const top = topOf(height);
   const isNarrow = width < WIDTHS.words;
-  const size = isNarrow ? "px-0.5 text-[10px] leading-[14px]" : width < WIDTHS.facts ? "px-1" : "px-1.5";
+  const size = isNarrow ? `px-0.5 ${SMALLEST_TEXT}` : width < WIDTHS.facts ? "px-1 text-tiny" : "px-1.5 text-tiny";
   const markTop = top + 1 + (isNarrow && roomIn(height) > lines.length ? lines.length * LINE_HEIGHT : 0);
+  const firstLine = mark && markTop < LINE_HEIGHT ? "font-strong pr-4" : "font-strong";
 
   return (
     <>
       {lines.map((line, index) => (
-        <Text
+        <Words
           key={index}
-          variant="tiny"
           numberOfLines={1}
           maxFontSizeMultiplier={isNarrow ? 1 : 1.3}
-          className={`w-full ${size} ${index > 0 ? "font-regular" : mark && markTop < LINE_HEIGHT ? "pr-4" : ""}`}
+          className={`w-full ${size} ${ink} ${index === 0 ? firstLine : "font-regular"}`}
           style={index === 0 ? { marginTop: top } : undefined}
         >
           {line}
-        </Text>
+        </Words>
       ))}
       {mark && (
         <Box className="absolute right-0.5" style={{ top: markTop }}>

@@ -1,9 +1,9 @@
 import { memo } from "react";
-import { Pressable, type GestureResponderEvent } from "react-native";
+import type { GestureResponderEvent } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
 import { selectOverbooked } from "@/components/booking/use-overbooked";
-import { Box } from "@/components/ui/elements";
+import { Box, Press } from "@/components/ui/elements";
 import type { Day } from "@/core/dates";
 import type { DayLayout } from "@/core/day-layout";
 import type { Appointment } from "@/core/records";
@@ -49,21 +49,20 @@ export const DayColumn = memo(function DayColumn({ column, width, isToday, lifte
       vehicles: cache.vehicles,
     })),
   );
-  const bookAt = (event: GestureResponderEvent) =>
-    actions.onFreeTime(agenda.day, minutesAt(pressedY(event) + TAP_SLACK));
+
+  function bookAt(event: GestureResponderEvent) {
+    if (agenda.knowledge === "known") actions.onFreeTime(agenda.day, minutesAt(pressedY(event) + TAP_SLACK));
+  }
 
   return (
     <Box style={{ width }}>
-      <Box className="absolute inset-0 border-l border-muted/20">
-        <DayShading agenda={agenda} isNarrow={width < 120} />
-      </Box>
+      <DayShading agenda={agenda} isNarrow={width < 120} />
       {/* Without a pointer there is no position to book at; the + button is the way then. */}
-      <Pressable
+      <Press
         aria-hidden
         tabIndex={-1}
         testID={`free-${agenda.day}`}
-        disabled={agenda.knowledge !== "known"}
-        className="absolute inset-0 active:bg-brand/5"
+        className="absolute inset-0 border-l border-muted/20 active:bg-brand/5"
         onPress={bookAt}
       />
       {layout.blocks.map((box) => (

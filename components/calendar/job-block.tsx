@@ -2,7 +2,7 @@ import { memo } from "react";
 
 import { STATUS_LOOK } from "@/components/booking/status-look";
 import { partiesOf } from "@/components/booking/use-parties";
-import { Box, Press } from "@/components/ui/elements";
+import { Press } from "@/components/ui/elements";
 import { Text } from "@/components/ui/text";
 import { isInWorkshop } from "@/core/agenda";
 import type { Block, Count } from "@/core/day-layout";
@@ -12,18 +12,19 @@ import { STATUS_NAMES } from "@/core/statuses";
 import { counted } from "@/core/text";
 import { spanOf } from "@/lib/cache/derived";
 import type { Cache } from "@/lib/cache/store";
-import { cn } from "@/lib/cn";
 import { formatClock, type Formats } from "@/lib/formats";
 import { BlockFace, isSideways, linesThatFit } from "./block-face";
 import { frameOf } from "./geometry";
 
 /** A job that was called off is only an outline, so that its time does not look taken. */
-const SURFACES: Record<Status, string> = {
-  scheduled: "border-info bg-info/20",
-  completed: "border-good bg-good/20",
-  cancelled: "border border-dashed border-bad",
-  no_show: "border border-dashed border-caution",
-};
+const OUTLINE = "border border-dashed bg-card";
+
+function surfaceOf(status: Status, isOverbooked: boolean, isTurned: boolean): string {
+  if (!isInWorkshop(status)) return `${OUTLINE} ${status === "cancelled" ? "border-bad" : "border-caution"}`;
+  const edge = isTurned ? "border-t-2" : "border-l-[3px]";
+  if (status === "completed") return `${edge} border-good bg-good-fill`;
+  return `${edge} ${isOverbooked ? "border-bad" : "border-info"} bg-info-fill`;
+}
 
 const OVERBOOKED = { icon: "warning", tone: "bad" } as const;
 
@@ -64,6 +65,10 @@ export const JobBlock = memo(function JobBlock({ box, known, isLifted, onOpen }:
     STATUS_NAMES[job.status],
     isOverbooked && "Overbooked",
   ];
+  const isTurned = isSideways(style.width);
+  // A line that large text pushes past the bottom wraps out of sight, instead of being cut in half.
+  const shape = isTurned ? "items-center rounded-[3px]" : "flex-wrap rounded-md";
+  const surface = isLifted ? `${OUTLINE} border-muted` : surfaceOf(job.status, isOverbooked, isTurned);
 
   return (
     <Press
@@ -73,26 +78,10 @@ export const JobBlock = memo(function JobBlock({ box, known, isLifted, onOpen }:
       accessibilityActions={isScheduled ? MOVE_ACTIONS : undefined}
       onAccessibilityAction={() => onOpen(job.id, "time")}
       onPress={() => onOpen(job.id)}
-      className={cn(
-        "absolute rounded-md bg-card",
-        isLifted ? "border border-dashed border-muted" : "active:opacity-60",
-      )}
+      className={`absolute overflow-hidden active:opacity-60 ${shape} ${surface}`}
       style={style}
     >
-      {/* A line that large text pushes past the bottom wraps out of sight, instead of being cut in half. */}
-      <Box
-        className={cn(
-          "flex-1 overflow-hidden",
-          SURFACES[job.status],
-          isSideways(style.width) ? "items-center rounded-[3px]" : "flex-wrap rounded-md",
-          isInWorkshop(job.status) && (isSideways(style.width) ? "border-t-2" : "border-l-[3px]"),
-          isOverbooked && "border-bad",
-          // Not removed: a browser ends a touch whose element has left the page.
-          isLifted && "opacity-0",
-        )}
-      >
-        <BlockFace lines={lines} width={style.width} height={style.height} mark={mark} />
-      </Box>
+      <BlockFace lines={lines} width={style.width} height={style.height} mark={mark} isBlank={isLifted} />
     </Press>
   );
 });

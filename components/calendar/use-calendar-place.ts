@@ -1,5 +1,5 @@
 import { useNavigation, useRoute, type NavigationProp, type RouteProp } from "@react-navigation/native";
-import { useCallback, useEffect, useRef } from "react";
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from "react";
 
 import { addPeriods, isDay, type Day } from "@/core/dates";
 import { LIMITS } from "@/core/limits";
@@ -16,22 +16,22 @@ export const VIEWS = [
 export const isBookableDay = (day: unknown): day is Day =>
   typeof day === "string" && isDay(day) && day >= `${LIMITS.firstYear}-01-01` && day <= `${LIMITS.lastYear}-12-31`;
 
+/** A change to the route renders every navigator, so it waits until the calendar is drawn. */
+const ROUTE_DELAY_MS = 100;
+
 /** Which view shows which date. It lives in the route, and so in a browser's address, where anything can be typed. */
 export function useCalendarPlace() {
   const navigation = useNavigation<NavigationProp<TabParams & StackParams, "Calendar">>();
   const { params } = useRoute<RouteProp<TabParams, "Calendar">>();
+  const [aheadOfRoute, setAheadOfRoute] = useState<typeof params>();
+  const wanted = aheadOfRoute ?? params;
   const today = useToday();
-  const view = VIEWS.find(({ value }) => value === params?.view)?.value ?? usePreferences.getState().calendarView;
-  const date = isBookableDay(params?.date) ? params.date : today;
+  const view = VIEWS.find(({ value }) => value === wanted?.view)?.value ?? usePreferences.getState().calendarView;
+  const date = isBookableDay(wanted?.date) ? wanted.date : today;
 
-  const show = useCallback(
-    (nextView: CalendarView, nextDate: Day) => {
-      if (!isBookableDay(nextDate)) return;
-      navigation.setParams({ view: nextView, date: nextDate });
-      if (nextView !== usePreferences.getState().calendarView) usePreferences.setState({ calendarView: nextView });
-    },
-    [navigation],
-  );
+  const show = useCallback((nextView: CalendarView, nextDate: Day) => {
+    if (isBookableDay(nextDate)) setAheadOfRoute({ view: nextView, date: nextDate });
+  }, []);
 
   // A calendar that was left on today in the evening shows the new day in the morning.
   const lastToday = useRef(today);
@@ -40,15 +40,33 @@ export function useCalendarPlace() {
     lastToday.current = today;
   }, [today, date, navigation]);
 
-  return {
-    view,
-    date,
-    today,
-    show,
-    step: (count: -1 | 1) => show(view, addPeriods(date, count, view)),
-    /** Opens a new appointment, with its suggestions on the date in view. */
-    book: () => navigation.navigate("NewAppointment", date === today ? undefined : { day: date }),
-  };
+  const place = useMemo(
+    () => ({
+      view,
+      date,
+      today,
+      show,
+      step: (count: -1 | 1) => show(view, addPeriods(date, count, view)),
+      /** Opens a new appointment, with its suggestions on the date in view. */
+      book: () => navigation.navigate("NewAppointment", date === today ? undefined : { day: date }),
+    }),
+    [view, date, today, show, navigation],
+  );
+
+  // The controls answer at once, and someone who taps through several weeks waits only for the last.
+  const drawn = useDeferredValue(place);
+
+  useEffect(() => {
+    if (!aheadOfRoute || drawn !== place) return;
+    const timer = setTimeout(() => {
+      navigation.setParams(aheadOfRoute);
+      setAheadOfRoute(undefined);
+      usePreferences.setState({ calendarView: place.view });
+    }, ROUTE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [aheadOfRoute, drawn, place, navigation]);
+
+  return { place, drawn };
 }
 
-export type CalendarPlace = ReturnType<typeof useCalendarPlace>;
+export type CalendarPlace = ReturnType<typeof useCalendarPlace>["place"];

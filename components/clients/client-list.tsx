@@ -1,21 +1,34 @@
-import { memo, useCallback } from "react";
+import { memo, useCallback, useDeferredValue, useState } from "react";
 import { FlatList } from "react-native";
 
 import { Box } from "@/components/ui/elements";
 import { EmptyState } from "@/components/ui/empty-state";
-import { useContentStyle } from "@/components/ui/screen";
+import { Bar, useContentStyle } from "@/components/ui/screen";
+import { SearchField } from "@/components/ui/text-field";
 import type { Client } from "@/core/records";
 import { ClientCard } from "./client-card";
 import { useFoundClients } from "./use-found-clients";
 
 interface ClientListProps {
-  search: string;
   onOpen: (client: Client) => void;
   /** With the search that found nobody. */
   onAdd: (search: string) => void;
 }
 
-export const ClientList = memo(function ClientList({ search, onOpen, onAdd }: ClientListProps) {
+/** Every client, under the search that narrows them down. */
+export function ClientList(props: ClientListProps) {
+  const [search, setSearch] = useState("");
+  return (
+    <>
+      <Bar className="pb-2">
+        <SearchField label="Search clients" placeholder="Name, phone or plate" value={search} onChange={setSearch} />
+      </Bar>
+      <FoundClients search={useDeferredValue(search)} {...props} />
+    </>
+  );
+}
+
+const FoundClients = memo(function FoundClients({ search, onOpen, onAdd }: ClientListProps & { search: string }) {
   const found = useFoundClients(search);
 
   const renderItem = useCallback(

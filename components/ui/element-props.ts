@@ -1,4 +1,4 @@
-import type { AccessibilityProps, TextStyle, ViewProps, ViewStyle } from "react-native";
+import type { AccessibilityProps, GestureResponderEvent, TextStyle, ViewProps, ViewStyle } from "react-native";
 
 type Padding = `padding${"Top" | "Right" | "Bottom" | "Left" | "Inline"}`;
 
@@ -12,21 +12,20 @@ export interface ElementProps extends Pick<
   ViewProps,
   "className" | "role" | "testID" | "children" | "accessible" | Aria
 > {
-  /** Out of the keyboard's reach, in a browser. */
-  inert?: boolean;
   style?: { [Name in Geometry]?: Extract<ViewStyle[Name], number | `${number}%`> };
 }
 
 export interface WordsProps extends ElementProps {
   style?: ElementProps["style"] & Pick<TextStyle, "fontSize"> & { fontVariant?: "tabular-nums" };
   "aria-level"?: number;
-  numberOfLines?: number;
+  numberOfLines?: 1 | 2 | 3;
   selectable?: boolean;
-  maxFontSizeMultiplier?: number;
+  maxFontSizeMultiplier?: 1 | 1.2 | 1.3 | 1.4 | 1.5 | 2;
 }
 
 export interface PressProps
   extends ElementProps, Pick<AccessibilityProps, "accessibilityActions" | "onAccessibilityAction"> {
   disabled?: boolean;
-  onPress: () => void;
+  tabIndex?: -1;
+  onPress: (event: GestureResponderEvent) => void;
 }

@@ -1,4 +1,4 @@
-import type { CSSProperties } from "react";
+import type { CSSProperties, MouseEventHandler } from "react";
 import { StyleSheet } from "react-native";
 
 import type { ElementProps, PressProps, WordsProps } from "./element-props";
@@ -9,33 +9,40 @@ import type { ElementProps, PressProps, WordsProps } from "./element-props";
  */
 
 // A list hands its empty state a style of its own, as an array.
-const cssOf = (style: ElementProps["style"]) => StyleSheet.flatten(style) as CSSProperties;
+const cssOf = (style: ElementProps["style"]) =>
+  (Array.isArray(style) ? StyleSheet.flatten(style) : style) as CSSProperties;
 
 export function Box({ className = "", testID, accessible, style, ...props }: ElementProps) {
-  return <div className={`box ${className}`} data-testid={testID} style={style && cssOf(style)} {...props} />;
+  return <div className={`box ${className}`} data-testid={testID} style={cssOf(style)} {...props} />;
 }
+
+const CLAMPS = { 0: "", 1: "one-line", 2: "line-clamp-2", 3: "line-clamp-3" };
+
+const TEXT_CAPS = {
+  1: "[--text-cap:1]",
+  1.2: "[--text-cap:1.2]",
+  1.3: "[--text-cap:1.3]",
+  1.4: "[--text-cap:1.4]",
+  1.5: "[--text-cap:1.5]",
+  2: "",
+};
 
 export function Words({
   className = "",
   testID,
   numberOfLines,
   selectable,
-  maxFontSizeMultiplier,
+  maxFontSizeMultiplier = 2,
   style,
   ...props
 }: WordsProps) {
-  const clamp = numberOfLines && (numberOfLines === 1 ? "one-line" : "some-lines");
-  const variables = {
-    "--text-cap": maxFontSizeMultiplier,
-    "--lines": clamp === "some-lines" ? numberOfLines : undefined,
-  };
   return (
     <span
       dir="auto"
-      className={`words ${clamp ?? ""} ${className}`}
+      className={`words ${CLAMPS[numberOfLines ?? 0]} ${TEXT_CAPS[maxFontSizeMultiplier]} ${className}`}
       data-testid={testID}
       aria-level={props.role === "heading" ? 1 : undefined}
-      style={{ ...variables, ...cssOf(style) } as CSSProperties}
+      style={cssOf(style)}
       {...props}
     />
   );
@@ -55,8 +62,8 @@ export function Press({
       type="button"
       className={`box ${className}`}
       data-testid={testID}
-      style={style && cssOf(style)}
-      onClick={onPress}
+      style={cssOf(style)}
+      onClick={onPress as unknown as MouseEventHandler}
       {...props}
     />
   );

@@ -2,9 +2,9 @@ import { useState } from "react";
 import { FlatList } from "react-native";
 
 import { matcherFor, searchKey } from "@/core/search";
-import type { Option } from "./chips";
 import { ButtonField, type FieldProps } from "./field";
 import { Icon } from "./icon";
+import type { Option } from "./radios";
 import { Sheet } from "./sheet";
 import { Text } from "./text";
 import { SearchField } from "./text-field";

@@ -26,10 +26,11 @@ export interface TextProps extends WordsProps {
 }
 
 export function Text({ variant = "body", tone = "ink", figures, className, style, ...props }: TextProps) {
+  const look = `${VARIANTS[variant]} ${INKS[tone].text}`;
   return (
     <Words
       maxFontSizeMultiplier={2}
-      className={cn(VARIANTS[variant], INKS[tone].text, className)}
+      className={className ? cn(look, className) : look}
       style={figures ? { fontVariant: "tabular-nums", ...style } : style}
       {...props}
     />

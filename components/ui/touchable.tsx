@@ -2,7 +2,9 @@ import { cn } from "@/lib/cn";
 import type { PressProps } from "./element-props";
 import { Press } from "./elements";
 
-export type TouchableProps = PressProps;
+export interface TouchableProps extends PressProps {
+  onPress: () => void;
+}
 
 /** Whatever can be tapped: it has a role, is at least 44 high, and shows that it is pressed. */
 export function Touchable({ role = "button", className, onPress, ...props }: TouchableProps) {
