@@ -24,6 +24,7 @@ import {
   setClock,
   signIn,
   TUESDAY,
+  type,
 } from "@/testing/phone";
 
 async function shopWithJob() {
@@ -173,6 +174,20 @@ describe("a tap", () => {
     notificationCentre.deliver(job.id);
     await act(async () => notificationCentre.tap(job.id));
     await see("No-show");
+  });
+
+  test("opens it in front of an open sheet, which is there again afterwards", async () => {
+    const { job } = await openWithJob();
+    await openTab("Clients");
+    await press("New client");
+    await type("Name", "Ben Okafor");
+    notificationCentre.deliver(job.id);
+    await act(async () => notificationCentre.tap(job.id));
+    await see("No-show");
+    expect(screen.queryByLabelText("Name", { includeHiddenElements: true })).toBeNull();
+
+    await press("Close");
+    expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Ben Okafor");
   });
 
   test("opens it from a cold start too, and only once", async () => {

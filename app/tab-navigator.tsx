@@ -9,7 +9,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { useNotificationTaps } from "@/hooks/use-notifications";
 import type { TabParams } from "@/lib/routes";
 import { deferred } from "./lazy-screens";
-import { ScreenBoundary } from "./screen-boundary";
+import { ScreenFrame } from "./screen-frame";
 import { CalendarTab } from "./tabs/calendar";
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -65,7 +65,7 @@ function TabFrame({ routeKey, children }: { routeKey: string; children: ReactNod
   const isOpen = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
   return (
     <Box className={isOpen ? "flex-1" : "dormant flex-1"}>
-      <ScreenBoundary>{children}</ScreenBoundary>
+      <ScreenFrame>{children}</ScreenFrame>
     </Box>
   );
 }

@@ -31,7 +31,8 @@ function useSlideIn() {
 
 /** Open while it is mounted. A sheet over a sheet must be its child, or iOS will not show it. */
 export function Sheet({ title, onClose, footer, holdsList, children }: SheetProps) {
-  const isTopmost = useLayer();
+  const isShown = !use(SheetsHidden);
+  const isTopmost = useLayer(isShown);
   const isAsking = useIsAsking();
   const insets = useSafeAreaInsets();
   const { formWidth } = useWidth();
@@ -44,7 +45,7 @@ export function Sheet({ title, onClose, footer, holdsList, children }: SheetProp
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={["portrait", "landscape"]}
-      visible={!use(SheetsHidden)}
+      visible={isShown}
       aria-label={title}
       onRequestClose={onClose}
     >
