@@ -166,6 +166,14 @@ test("a swipe that starts on a block scrolls, and a block that is put back opens
   expect(page.url()).toContain("/calendar");
 });
 
+test("a sideways swipe that starts on a block turns the day", async () => {
+  const { shop, job } = await shopWithJob();
+  const page = await app.open(shop, "calendar", TOUCH);
+  await swipe(page, await fingerOf(page), await centreOf(block(page, job)), { x: -150 });
+  await see(page, "Tomorrow, Tue 2 Jul");
+  await seeNo(page, "Move this appointment?");
+});
+
 test("only a scheduled job can be lifted", async () => {
   const { shop, book } = await shopWithJob();
   const done = await book(at(MONDAY, "11:00"), { status: "completed" });

@@ -1,57 +1,26 @@
 import { memo } from "react";
 import type { GestureResponderEvent } from "react-native";
-import { useShallow } from "zustand/react/shallow";
 
-import { selectOverbooked } from "@/components/booking/use-overbooked";
 import { Box, Press } from "@/components/ui/elements";
 import type { Day } from "@/core/dates";
-import type { DayLayout } from "@/core/day-layout";
-import type { Appointment } from "@/core/records";
-import { useFormats } from "@/hooks/use-business";
-import { useCache } from "@/lib/cache/store";
 import { DayShading } from "./day-shading";
 import { minutesAt } from "./geometry";
-import { NowLine } from "./hours";
-import { CountBlock, JobBlock } from "./job-block";
 import { pressedY } from "./pointer";
 import type { CalendarDay } from "./use-agendas";
 
-export interface Column {
-  agenda: CalendarDay;
-  layout: DayLayout;
-}
-
-export interface ColumnActions {
-  onFreeTime: (day: Day, minute: number) => void;
-  onJob: (id: string, step?: "time") => void;
-  onCount: (day: Day, jobs: Appointment[]) => void;
-}
-
 interface DayColumnProps {
-  column: Column;
+  agenda: CalendarDay;
   width: number;
-  isToday: boolean;
-  liftedId: string | undefined;
-  actions: ColumnActions;
+  onFreeTime: (day: Day, minute: number) => void;
 }
 
 /** A tap that lands a hair above a line means the time of that line. */
 const TAP_SLACK = 2;
 
-export const DayColumn = memo(function DayColumn({ column, width, isToday, liftedId, actions }: DayColumnProps) {
-  const { agenda, layout } = column;
-  const formats = useFormats();
-  const known = useCache(
-    useShallow((cache) => ({
-      formats,
-      overbooked: selectOverbooked(cache),
-      clients: cache.clients,
-      vehicles: cache.vehicles,
-    })),
-  );
-
+/** A day's time, which lies beneath its jobs. */
+export const DayColumn = memo(function DayColumn({ agenda, width, onFreeTime }: DayColumnProps) {
   function bookAt(event: GestureResponderEvent) {
-    if (agenda.knowledge === "known") actions.onFreeTime(agenda.day, minutesAt(pressedY(event) + TAP_SLACK));
+    if (agenda.knowledge === "known") onFreeTime(agenda.day, minutesAt(pressedY(event) + TAP_SLACK));
   }
 
   return (
@@ -65,13 +34,6 @@ export const DayColumn = memo(function DayColumn({ column, width, isToday, lifte
         className="absolute inset-0 border-l border-muted/20 active:bg-brand/5"
         onPress={bookAt}
       />
-      {layout.blocks.map((box) => (
-        <JobBlock key={box.job.id} box={box} known={known} isLifted={box.job.id === liftedId} onOpen={actions.onJob} />
-      ))}
-      {layout.counts.map((box) => (
-        <CountBlock key={`${box.start} ${box.left}`} box={box} onPress={() => actions.onCount(agenda.day, box.jobs)} />
-      ))}
-      {isToday && <NowLine />}
     </Box>
   );
 });

@@ -1,17 +1,25 @@
 import { selectionAsync } from "expo-haptics";
 
 import type { Day } from "@/core/dates";
+import type { DayLayout } from "@/core/day-layout";
 import type { Appointment, Business } from "@/core/records";
 import { draggedStart } from "@/core/time-grid";
 import { spanOf } from "@/lib/cache/derived";
-import type { Column } from "./day-column";
 import { AXIS_WIDTH, minutesAt } from "./geometry";
 import type { Scroller } from "./scroller";
+import type { CalendarDay } from "./use-agendas";
 
 /** A job, and the start that it is held over or was dropped on. */
 export interface Move {
   job: Appointment;
   start: number;
+}
+
+export interface Column {
+  agenda: CalendarDay;
+  layout: DayLayout;
+  /** From the grid's edge, in points. */
+  left: number;
 }
 
 export interface Board {

@@ -7,10 +7,9 @@ import { openingMinute, startAt } from "@/core/time-grid";
 import { useBusiness } from "@/hooks/use-business";
 import { useWidth } from "@/hooks/use-width";
 import { CrowdSheet } from "./crowd-sheet";
-import type { ColumnActions } from "./day-column";
 import { DayHeading } from "./day-heading";
 import { useColumnWidth } from "./geometry";
-import { TimeGrid } from "./time-grid";
+import { TimeGrid, type GridActions } from "./time-grid";
 import type { CalendarDay } from "./use-agendas";
 import type { CalendarPlace } from "./use-calendar-place";
 import { WeekHeading } from "./week-heading";
@@ -25,7 +24,7 @@ export function GridView({ place, agendas }: { place: CalendarPlace; agendas: Ca
   const [crowd, setCrowd] = useState<Appointment[]>();
 
   const actions = useMemo(
-    (): ColumnActions => ({
+    (): GridActions => ({
       onFreeTime: (day, minute) =>
         navigation.navigate("NewAppointment", { start: new Date(startAt(business, day, minute)).toISOString() }),
       onJob: (id, editorStep) => navigation.navigate("Appointment", { id, step: editorStep }),

@@ -67,7 +67,7 @@ export const HourLabels = memo(function HourLabels({ showsNow }: { showsNow: boo
 });
 
 /** Crosses today's column and its blocks, whose text shows through it. */
-export function NowLine() {
+export function NowLine({ left, width }: { left: number; width: number }) {
   const top = pointsOf(useMinuteNow()) - 1;
-  return <Box testID="now-line" className="pointer-events-none absolute inset-x-0 h-0.5 bg-bad/50" style={{ top }} />;
+  return <Box className="pointer-events-none absolute h-0.5 bg-bad/50" style={{ top, left, width }} />;
 }

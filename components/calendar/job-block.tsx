@@ -31,20 +31,21 @@ const OVERBOOKED = { icon: "warning", tone: "bad" } as const;
 const MOVE_ACTIONS = [{ name: "move", label: "Move to…" }];
 
 /** A box less the hairline that parts it from its neighbours. */
-function styleOf(box: Block | Count) {
+function styleOf(box: Block | Count, columnLeft: number) {
   const { top, height } = frameOf(box);
-  return { top: top + 1, height: height - 1, left: box.left + 1, width: box.width - 1 };
+  return { top: top + 1, height: height - 1, left: columnLeft + box.left + 1, width: box.width - 1 };
 }
 
 interface JobBlockProps {
   box: Block;
+  columnLeft: number;
   /** Handed down, because a week has a hundred blocks and each subscription to the cache adds to their cost. */
   known: { formats: Formats; overbooked: ReadonlySet<string> } & Pick<Cache, "clients" | "vehicles">;
   isLifted: boolean;
   onOpen: (id: string, step?: "time") => void;
 }
 
-export const JobBlock = memo(function JobBlock({ box, known, isLifted, onOpen }: JobBlockProps) {
+export const JobBlock = memo(function JobBlock({ box, columnLeft, known, isLifted, onOpen }: JobBlockProps) {
   const { job } = box;
   const { dayAndTime, end, times } = known.formats;
   const { clientName, vehicle } = partiesOf(known, job);
@@ -52,7 +53,7 @@ export const JobBlock = memo(function JobBlock({ box, known, isLifted, onOpen }:
   const isScheduled = job.status === "scheduled";
   const span = spanOf(job);
   const services = servicesSummary(job.items);
-  const style = styleOf(box);
+  const style = styleOf(box, columnLeft);
   const mark = isOverbooked ? OVERBOOKED : isScheduled ? undefined : STATUS_LOOK[job.status];
   const facts = { vehicle, clientName, services, times: times(span) };
   const lines = linesThatFit(facts, style.width, style.height, mark !== undefined);
@@ -87,7 +88,7 @@ export const JobBlock = memo(function JobBlock({ box, known, isLifted, onOpen }:
 });
 
 /** Stands for the jobs that the column has no lanes for. */
-export function CountBlock({ box, onPress }: { box: Count; onPress: () => void }) {
+export function CountBlock({ box, columnLeft, onPress }: { box: Count; columnLeft: number; onPress: () => void }) {
   const count = box.jobs.length;
   return (
     <Press
@@ -95,7 +96,7 @@ export function CountBlock({ box, onPress }: { box: Count; onPress: () => void }
       aria-label={`${counted(count, "more job")} from ${formatClock(box.start)}`}
       onPress={onPress}
       className="absolute items-center overflow-hidden rounded-[3px] bg-muted/20 active:opacity-60"
-      style={styleOf(box)}
+      style={styleOf(box, columnLeft)}
     >
       <Text variant="tiny" maxFontSizeMultiplier={1} className="text-[10px] leading-[15px] tracking-tighter">
         {box.width > (count > 9 ? 19 : 12.5) ? `+${count}` : count}

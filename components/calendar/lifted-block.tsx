@@ -8,7 +8,7 @@ import { extentOn } from "@/core/time-grid";
 import { useFormats } from "@/hooks/use-business";
 import { cn } from "@/lib/cn";
 import type { Board, Move } from "./drag";
-import { AXIS_WIDTH, frameOf } from "./geometry";
+import { frameOf } from "./geometry";
 
 function useLanding({ job, start }: Move) {
   const { clash } = useTimeCheck({ id: job.id, start, durationMin: job.durationMin });
@@ -22,7 +22,7 @@ export function LiftedBlock({ move, board }: { move: Move; board: Board }) {
   const { business, columns, columnWidth } = board;
 
   return columns.map(
-    ({ agenda }, index) =>
+    ({ agenda, left }) =>
       overlaps(agenda.span, span) && (
         <Box
           key={agenda.day}
@@ -33,7 +33,7 @@ export function LiftedBlock({ move, board }: { move: Move; board: Board }) {
           )}
           style={{
             ...frameOf(atLeastTappable(extentOn(agenda.span, span, business.timeZone))),
-            left: AXIS_WIDTH + index * columnWidth + 1,
+            left: left + 1,
             width: columnWidth - 1,
           }}
         >

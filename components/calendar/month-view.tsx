@@ -14,7 +14,7 @@ import { useWidth } from "@/hooks/use-width";
 import { formatDay } from "@/lib/formats";
 import { CLEAR_OF_ADD_BUTTON } from "./add-button";
 import { loadWords, NO_APPOINTMENTS } from "./day-load";
-import { GestureSurface } from "./gesture-surface";
+import { SwipeSurface } from "./gesture-surfaces";
 import { MonthCell } from "./month-cell";
 import type { CalendarDay } from "./use-agendas";
 import type { CalendarPlace } from "./use-calendar-place";
@@ -62,11 +62,11 @@ export function MonthView({ place, agendas }: { place: CalendarPlace; agendas: C
     return agenda && <MonthCell agenda={agenda} {...looks} onChoose={choose} />;
   };
   const month = (
-    <GestureSurface onSwipe={step}>
+    <SwipeSurface onSwipe={step}>
       <Card className="px-1 pb-1 pt-2.5">
         <MonthGrid month={date} renderDay={renderDay} />
       </Card>
-    </GestureSurface>
+    </SwipeSurface>
   );
   const cards = (
     <FlatList

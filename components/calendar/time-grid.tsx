@@ -6,11 +6,12 @@ import type { Day } from "@/core/dates";
 import { layOutDay } from "@/core/day-layout";
 import { DAY_MINUTES } from "@/core/time-grid";
 import { useBusiness } from "@/hooks/use-business";
-import { DayColumn, type ColumnActions } from "./day-column";
+import { Blocks, type BlockActions } from "./blocks";
+import { DayColumn } from "./day-column";
 import type { Move } from "./drag";
 import { AXIS_WIDTH, pointsOf } from "./geometry";
-import { GestureSurface } from "./gesture-surface";
-import { HourLabels, HourLines } from "./hours";
+import { DragSurface, SwipeSurface } from "./gesture-surfaces";
+import { HourLabels, HourLines, NowLine } from "./hours";
 import { DragReadout, LiftedBlock } from "./lifted-block";
 import { MoveSheet } from "./move-sheet";
 import { createScroller } from "./scroller";
@@ -25,6 +26,10 @@ const COLUMN_GAP = 2;
 
 const SURFACE = { height: pointsOf(DAY_MINUTES), paddingLeft: AXIS_WIDTH, flexDirection: "row" } as const;
 
+export interface GridActions extends BlockActions {
+  onFreeTime: (day: Day, minute: number) => void;
+}
+
 interface TimeGridProps {
   agendas: CalendarDay[];
   today: Day;
@@ -32,7 +37,7 @@ interface TimeGridProps {
   /** The minute at the top. The grid scrolls there whenever it changes. */
   topMinute: number;
   heading: ReactNode;
-  actions: ColumnActions;
+  actions: GridActions;
   onSwipe: (count: -1 | 1) => void;
 }
 
@@ -40,9 +45,15 @@ interface TimeGridProps {
 export function TimeGrid({ agendas, today, columnWidth, topMinute, heading, actions, onSwipe }: TimeGridProps) {
   const business = useBusiness();
   const columns = useMemo(
-    () => agendas.map((agenda) => ({ agenda, layout: layOutDay(agenda, business.capacity, columnWidth - COLUMN_GAP) })),
+    () =>
+      agendas.map((agenda, index) => ({
+        agenda,
+        layout: layOutDay(agenda, business.capacity, columnWidth - COLUMN_GAP),
+        left: AXIS_WIDTH + index * columnWidth,
+      })),
     [agendas, business.capacity, columnWidth],
   );
+  const todayColumn = columns.find(({ agenda }) => agenda.day === today);
 
   const [scroller] = useState(createScroller);
   useLayoutEffect(() => scroller.scrollTo(pointsOf(topMinute) - SCROLL_MARGIN), [scroller, topMinute]);
@@ -59,22 +70,19 @@ export function TimeGrid({ agendas, today, columnWidth, topMinute, heading, acti
         {lifted && <DragReadout move={lifted} />}
       </Box>
       <ScrollView {...scroller.props} role="group" aria-label="Hours" tabIndex={0} showsVerticalScrollIndicator={false}>
-        <GestureSurface onSwipe={onSwipe} drags={drags} style={SURFACE}>
+        <SwipeSurface onSwipe={onSwipe} style={SURFACE}>
           <HourLines />
-          <HourLabels showsNow={agendas.some(({ day }) => day === today)} />
-          {columns.map((column, index) => (
-            <DayColumn
-              // The columns stay mounted from day to day and from week to week.
-              key={index}
-              column={column}
-              width={columnWidth}
-              isToday={column.agenda.day === today}
-              liftedId={move?.job.id}
-              actions={actions}
-            />
+          <HourLabels showsNow={todayColumn !== undefined} />
+          {agendas.map((agenda, index) => (
+            // The columns stay mounted from day to day and from week to week.
+            <DayColumn key={index} agenda={agenda} width={columnWidth} onFreeTime={actions.onFreeTime} />
           ))}
+          <DragSurface drags={drags}>
+            <Blocks columns={columns} liftedId={move?.job.id} actions={actions} />
+          </DragSurface>
+          {todayColumn && <NowLine left={todayColumn.left} width={columnWidth} />}
           {move && <LiftedBlock move={move} board={board} />}
-        </GestureSurface>
+        </SwipeSurface>
       </ScrollView>
       {dropped && <MoveSheet move={dropped} onChange={setDropped} />}
     </>
