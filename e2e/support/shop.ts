@@ -1,9 +1,8 @@
-import { randomUUID } from "node:crypto";
-
 import { minuteOfClock } from "@/core/dates";
 import { instantAt } from "@/core/zones";
+import { newBusiness } from "@/server/testing/api";
 
-export const PASSWORD = "correct horse battery";
+export { PASSWORD } from "@/server/testing/api";
 
 /** The browser's clock starts on this Monday, at 07:00 in Berlin, unless a test says otherwise. */
 export const MONDAY = "2030-07-01";
@@ -18,37 +17,14 @@ export const weekdayHours = (start, end) =>
 
 /** An account with a business, made and filled through the API. */
 export async function createShop(serverUrl, business = {}) {
-  const email = `${randomUUID()}@example.com`;
-  let token;
-
-  async function call(method, path, body?) {
-    const response = await fetch(serverUrl + path, {
-      method,
-      headers: { "content-type": "application/json", ...(token && { authorization: `Bearer ${token}` }) },
-      body: body && JSON.stringify(body),
-    });
-    if (!response.ok) throw new Error(`${method} ${path}: ${response.status} ${await response.text()}`);
-    return response.status === 204 ? undefined : response.json();
-  }
-
-  ({ token } = await call("POST", "/auth/signin", { email, password: PASSWORD, create: true }));
-  await call("PUT", "/business", {
-    name: "Corner Garage",
-    currency: "EUR",
-    timeZone: "Europe/Berlin",
-    slotStepMin: 15,
-    capacity: 1,
-    clientReminderHours: 24,
-    ownReminderMin: 30,
-    senderName: "Corner Garage",
-    workingHours: weekdayHours("08:00", "18:00"),
-    ...business,
-  });
+  const fields = { name: "Corner Garage", senderName: "Corner Garage", workingHours: weekdayHours("08:00", "18:00") };
+  const api = await newBusiness(serverUrl, { ...fields, ...business });
+  const call = (method, path, body?) => api[method.toLowerCase()](path, body);
 
   const categories = new Map();
   return {
     serverUrl,
-    email,
+    email: api.email,
     call,
     list: async (path) => (await call("GET", path)).items,
 
