@@ -23,7 +23,7 @@ const ROUTE_DELAY_MS = 100;
 export function useCalendarPlace() {
   const navigation = useNavigation<NavigationProp<TabParams & StackParams, "Calendar">>();
   const { params } = useRoute<RouteProp<TabParams, "Calendar">>();
-  const [aheadOfRoute, setAheadOfRoute] = useState<typeof params>();
+  const [aheadOfRoute, setAheadOfRoute] = useState<{ view: CalendarView; date: Day }>();
   const wanted = aheadOfRoute ?? params;
   const today = useToday();
   const view = VIEWS.find(({ value }) => value === wanted?.view)?.value ?? usePreferences.getState().calendarView;
@@ -46,7 +46,13 @@ export function useCalendarPlace() {
       date,
       today,
       show,
-      step: (count: -1 | 1) => show(view, addPeriods(date, count, view)),
+      // From the newest place, since the grid that is swiped may still show an older one.
+      step: (count: -1 | 1) =>
+        setAheadOfRoute((ahead) => {
+          const from = ahead ?? { view, date };
+          const next = addPeriods(from.date, count, from.view);
+          return isBookableDay(next) ? { view: from.view, date: next } : ahead;
+        }),
       /** Opens a new appointment, with its suggestions on the date in view. */
       book: () => navigation.navigate("NewAppointment", date === today ? undefined : { day: date }),
     }),
@@ -60,7 +66,7 @@ export function useCalendarPlace() {
     if (!aheadOfRoute || drawn !== place) return;
     const timer = setTimeout(() => {
       navigation.setParams(aheadOfRoute);
-      setAheadOfRoute(undefined);
+      setAheadOfRoute((ahead) => (ahead === aheadOfRoute ? undefined : ahead));
       usePreferences.setState({ calendarView: place.view });
     }, ROUTE_DELAY_MS);
     return () => clearTimeout(timer);
