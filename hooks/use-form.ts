@@ -28,6 +28,8 @@ export interface Form<Values, Output> {
   focus(name: TextNames<Values>): void;
   /** Checks the values and, if they pass, saves them. Whatever fails, what was typed stays. */
   submit(save: (output: Output) => Promise<unknown>): Promise<void>;
+  /** The same, for a second action that needs only the part of the values that `schema` reads. */
+  submitPart<Part>(schema: ZodType<Part>, save: (part: Part) => Promise<unknown>): Promise<void>;
   reset(values: Values): void;
 }
 
@@ -53,6 +55,18 @@ export function useForm<Values extends object, Output>(schema: ZodType<Output>, 
     else showProblem(Object.values(found)[0] ?? "Check the marked fields.");
   }
 
+  const submitPart: Form<Values, Output>["submitPart"] = (partSchema, save) =>
+    run(async () => {
+      const parsed = partSchema.safeParse(values);
+      if (!parsed.success) return show(fieldErrorsOf(parsed.error));
+      try {
+        await save(parsed.data);
+      } catch (error) {
+        if (!failedWith(error, "invalid") || !error.details.fields) throw error;
+        show(error.details.fields);
+      }
+    });
+
   return {
     values,
     errors,
@@ -66,17 +80,8 @@ export function useForm<Values extends object, Output>(schema: ZodType<Output>, 
       ref: (input) => void inputs.set(name, input),
     }),
     focus: (name) => inputs.get(name)?.focus(),
-    submit: (save) =>
-      run(async () => {
-        const parsed = schema.safeParse(values);
-        if (!parsed.success) return show(fieldErrorsOf(parsed.error));
-        try {
-          await save(parsed.data);
-        } catch (error) {
-          if (!failedWith(error, "invalid") || !error.details.fields) throw error;
-          show(error.details.fields);
-        }
-      }),
+    submit: (save) => submitPart(schema, save),
+    submitPart,
     reset(next) {
       setUntouched(next);
       setValues(next);

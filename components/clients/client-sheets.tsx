@@ -7,7 +7,6 @@ import { TextField } from "@/components/ui/text-field";
 import { isSameVehicle } from "@/core/duplicates";
 import type { Client, Vehicle } from "@/core/records";
 import { clientSchema, type VehicleInput } from "@/core/schemas/clients";
-import { useAction } from "@/hooks/use-action";
 import { useForm, useTarget, type Form } from "@/hooks/use-form";
 import { createRecord, saveRecord } from "@/lib/api/writes";
 import { vehiclesOf } from "@/lib/cache/derived";
@@ -61,14 +60,19 @@ export function EditClientSheet({ client, onClose }: { client: Client; onClose: 
 }
 
 /** The vehicle is optional, but once any of it is typed it must be whole. */
+const optionalVehicleSchema = z.preprocess(
+  (values: VehicleValues) =>
+    [values.make, values.model, values.plate, values.year].join("").trim() ? values : undefined,
+  vehicleFormSchema.optional(),
+);
+
 const newClientSchema = z.custom<ClientValues & VehicleValues>().transform((values, context) => {
-  const hasVehicle = [values.make, values.model, values.plate, values.year].some((text) => text.trim() !== "");
   const client = clientSchema.safeParse(values);
-  const vehicle = hasVehicle ? vehicleFormSchema.safeParse(values) : undefined;
-  for (const { path, message } of [client, vehicle].flatMap((result) => result?.error?.issues ?? [])) {
+  const vehicle = optionalVehicleSchema.safeParse(values);
+  for (const { path, message } of [client, vehicle].flatMap(({ error }) => error?.issues ?? [])) {
     context.addIssue({ code: "custom", path, message });
   }
-  return client.success ? { client: client.data, vehicle: vehicle?.data } : z.NEVER;
+  return client.success ? { client: client.data, vehicle: vehicle.data } : z.NEVER;
 });
 
 /** Puts a search that found nobody into the field that it looks like. */
@@ -90,8 +94,6 @@ export function NewClientSheet({ search = "", onDone, onClose }: NewClientSheetP
   const [ids] = useState(() => ({ client: newId(), vehicle: newId() }));
   const form = useForm(newClientSchema, { ...clientValuesOf(), ...vehicleValuesOf(), ...valuesFromSearch(search) });
 
-  const { run } = useAction();
-
   function finish(client: Client, vehicle: Vehicle | undefined) {
     onClose();
     onDone(client, vehicle);
@@ -107,15 +109,17 @@ export function NewClientSheet({ search = "", onDone, onClose }: NewClientSheetP
     });
 
   /** A client who is known already may well have come with another car. */
-  async function takeKnown(client: Client) {
+  function takeKnown(client: Client) {
     const known = vehiclesOf(useCache.getState().vehicles, client.id).find((own) => isSameVehicle(own, form.values));
-    finish(client, known ?? (await addVehicle(client, vehicleFormSchema.safeParse(form.values).data)));
+    if (known) finish(client, known);
+    else
+      void form.submitPart(optionalVehicleSchema, async (vehicle) => finish(client, await addVehicle(client, vehicle)));
   }
 
   return (
     <FormSheet title="New client" form={form} onSave={save} onClose={onClose}>
       <ContactFields form={form} autoFocus />
-      <DuplicateNotice typed={form.values} ownId={ids.client} onUse={(client) => run(() => takeKnown(client))} />
+      <DuplicateNotice typed={form.values} ownId={ids.client} onUse={takeKnown} />
       <Overline className="mt-1">Vehicle, if known</Overline>
       <VehicleFields form={form} />
     </FormSheet>
