@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
+import { refresh } from "@/lib/cache/sync";
 import { files } from "@/lib/device/files";
 import {
   eraseFiles,
@@ -13,6 +14,7 @@ import {
   press,
   quit,
   see,
+  seeNo,
   SERVER_URL,
   signIn,
   type,
@@ -109,4 +111,35 @@ test("a token that outlives a reinstall is thrown away unused", async () => {
   await see(WELCOME);
   await waitFor(() => expect(keychain.size).toBe(0));
   expect(network.requests).toEqual([]);
+});
+
+test("a secure store that fails once costs nothing that is on the device", async () => {
+  await openWithClient();
+  await quit();
+  network.setConnected(false);
+  jest.spyOn(keychain, "get").mockImplementationOnce(() => {
+    throw new Error("The keychain is busy.");
+  });
+  await launch();
+  await see(WELCOME);
+
+  await quit();
+  await launch();
+  await openTab("Clients");
+  await see("Ana Díaz");
+});
+
+test("a question that was open when the token was refused is not put to the next account", async () => {
+  const shop = await openWithClient();
+  await openTab("Clients");
+  await press(/Ana Díaz/);
+  await press(/VW Golf/);
+  await press("Remove");
+  await see("Remove VW Golf");
+
+  await shop.call("DELETE", "/account");
+  await act(refresh);
+  await signIn((await newShop()).email);
+  await see("Add your services first");
+  await seeNo("VW Golf");
 });

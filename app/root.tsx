@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
 import { CrashBoundary } from "@/components/ui/crash-boundary";
-import { DialogHost, useIsAsking } from "@/components/ui/dialog";
+import { DialogHost, dismissQuestion, useIsAsking } from "@/components/ui/dialog";
 import { Box } from "@/components/ui/elements";
 import { SheetsHidden, useIsCovered } from "@/components/ui/layers";
 import { PaletteProvider } from "@/components/ui/palette";
@@ -51,6 +51,8 @@ function Layers() {
   useRefreshing();
   useOwnerNotifications();
   useEffect(preloadScreens, []);
+  // A question may name a client, and is not for whoever signs in next.
+  useEffect(dismissQuestion, [token]);
 
   return (
     <>

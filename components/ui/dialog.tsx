@@ -16,9 +16,11 @@ interface Question {
 
 const useQuestion = create<{ open?: Question & { answer: (yes: boolean) => void } }>(() => ({}));
 
+export const dismissQuestion = (): void => useQuestion.getState().open?.answer(false);
+
 /** Asks, and resolves to whether the user went ahead. `Alert.alert` does nothing in a browser. */
 export function confirm(question: Question): Promise<boolean> {
-  useQuestion.getState().open?.answer(false);
+  dismissQuestion();
   return new Promise((resolve) => {
     const answer = (yes: boolean) => {
       useQuestion.setState({ open: undefined });

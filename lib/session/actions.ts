@@ -21,7 +21,7 @@ async function storedAccount(): Promise<Account | null> {
 export async function restoreSession(): Promise<void> {
   const [account, token] = await Promise.all([
     storedAccount().catch(() => null),
-    tokenStore.read().catch(() => null),
+    tokenStore.read().catch(() => undefined),
     usePreferences.persist.rehydrate(),
   ]);
   // The secure store can outlive a reinstall, so a token counts only beside its account's file.
@@ -31,7 +31,8 @@ export async function restoreSession(): Promise<void> {
     useSession.setState({ account, token, isRestored: true });
   } else {
     useSession.setState({ account: null, token: null, isRestored: true });
-    await wipeDevice();
+    // A secure store that fails to answer may well do so at the next start.
+    if (!account || token === null) await wipeDevice();
   }
 }
 
