@@ -155,6 +155,7 @@ describe("permission", () => {
   test("when it is denied Settings links to the system's, and notices the change on return", async () => {
     const { shop, job } = await shopWithJob();
     notificationCentre.permission.answer = "denied";
+    jest.spyOn(Linking, "openSettings").mockResolvedValue();
     await open(shop);
     await press("Settings");
     await press("Open system settings");

@@ -1,6 +1,7 @@
 import { act, waitFor } from "@testing-library/react-native";
 
 import { readCache } from "@/lib/cache/disk";
+import { refresh } from "@/lib/cache/sync";
 import { files } from "@/lib/device/files";
 import { ownerOf, useSession } from "@/lib/session/store";
 import {
@@ -75,4 +76,53 @@ test("another device's change shows on return to the foreground", async () => {
   await bringToForeground();
   await see("VW Polo");
   await seeNo("VW Golf");
+});
+
+test("offline, money that was last seen before another change is marked, and money seen since is not", async () => {
+  const { shop } = await openWithJob();
+  const tip = (amountMinor) =>
+    shop.call("POST", "/transactions", { type: "income", amountMinor, category: "Tip", date: at(MONDAY, "06:00") });
+  async function viewWallet(isConnected, text) {
+    await openTab("Calendar");
+    await act(refresh);
+    await setConnected(isConnected);
+    await openTab("Wallet");
+    await see(text);
+  }
+
+  await tip(10_000);
+  await viewWallet(true, "Tip");
+  await viewWallet(false, OFFLINE);
+  await seeNo("may be");
+
+  await setConnected(true);
+  await openTab("Calendar");
+  await tip(6000);
+  await viewWallet(false, "may be out of date");
+  await see("Some transactions may be missing");
+
+  await setConnected(true);
+  await see("€160.00");
+  await seeNo("may be");
+});
+
+test("a save shows though the connection is lost just after it", async () => {
+  await openWithJob();
+  await openTab("Clients");
+  await press("New client");
+  await type("Name", "Ben Okafor");
+  network.intercept = async (_request, deliver) => deliver().finally(() => (network.isConnected = false));
+  await press("Save");
+  await see(OFFLINE);
+  await see("Lifetime spend");
+  await see("Ben Okafor");
+});
+
+test("while the server is away, nothing but a refresh waits for it", async () => {
+  await openWithJob();
+  await setConnected(false);
+  await see(OFFLINE);
+  await openTab("Wallet");
+  await see("Not loaded");
+  expect(network.requests.filter(({ url }) => /wallet|transactions/.test(url))).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 
+import { addPeriods, utcDay } from "@/core/dates";
 import { openTab, press, see, seeNo, setUpApp } from "./support/app";
 import { block, fingerOf, pointAt, swipe } from "./support/grid";
 import { at, MONDAY, TUESDAY } from "./support/shop";
@@ -144,6 +145,15 @@ test("with 20 bays every job can be reached from the week", async () => {
   await cards.last().click();
   await page.getByRole("dialog").waitFor({ state: "detached" });
   await expect.poll(() => page.url()).toContain("/appointments/");
+});
+
+test("paging back fetches each older month as it comes into view", async () => {
+  const shop = await stockedShop();
+  // By the real clock, from which the server counts the months that a device always holds.
+  await shop.book(at(addPeriods(`${utcDay(Date.now()).slice(0, 7)}-10`, -3, "month"), "09:00"));
+  const page = await app.open(shop, `calendar?view=month&date=${utcDay(Date.now())}`, { now: null });
+  for (let count = 0; count < 3; count++) await press(page, "Previous month");
+  await page.getByRole("button", { name: /^10, 1 job/ }).waitFor();
 });
 
 test("a date that was never loaded does not look free, and fills when the server is back", async () => {

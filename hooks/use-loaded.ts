@@ -1,9 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
 import type { Span } from "@/core/spans";
 import { missingMonths } from "@/lib/cache/months";
-import { useCache } from "@/lib/cache/store";
+import { useCache, type Cache } from "@/lib/cache/store";
 import { loadAnswer, loadAppointment, loadSpan } from "@/lib/cache/sync";
 import { useConnection } from "@/lib/connection";
 
@@ -16,14 +16,15 @@ export function useLoad(key: string | null, load: () => Promise<void>): unknown 
   const isRetryDue = useConnection(({ refreshedAt }) => failure?.key === key && failure.refreshedAt !== refreshedAt);
   const hasFailed = failure?.key === key && !isRetryDue;
 
-  const start = useEffectEvent((startedKey: string) => {
-    load().then(
-      () => setFailure(undefined),
-      (error: unknown) => setFailure({ key: startedKey, error, refreshedAt: useConnection.getState().refreshedAt }),
-    );
-  });
+  // Not `useEffectEvent`: inside a `memo` component, React 19.2 keeps the function of the first render.
+  const latestLoad = useRef(load);
+  useEffect(() => void (latestLoad.current = load));
   useEffect(() => {
-    if (key !== null && !hasFailed) start(key);
+    if (key === null || hasFailed) return;
+    latestLoad.current().then(
+      () => setFailure(undefined),
+      (error: unknown) => setFailure({ key, error, refreshedAt: useConnection.getState().refreshedAt }),
+    );
   }, [key, hasFailed]);
 
   return hasFailed ? failure.error : undefined;
@@ -51,10 +52,24 @@ export function useAppointment(id: string | undefined) {
  * `key` must say all that `ask` depends on, and `ask` must call `get` rather than a loader of the cache.
  * A new `extent` asks for more of the same answer, which stays in view meanwhile.
  */
-export function useAnswer<Answer>(key: string, ask: () => Promise<Answer>, extent = 0) {
+export function useAnswer<Answer>(key: string, ask: () => Promise<Answer>, extent = 0): Asked<Answer> {
   const isFocused = useIsFocused();
-  const cursor = useCache((cache) => (isFocused ? cache.cursor : null));
+  const isCurrent = ({ currentAnswers }: Cache) => (currentAnswers[key] ?? -1) >= extent;
+  const dueAt = useCache((cache) => (isFocused && !isCurrent(cache) ? cache.cursor : null));
   const answer = useCache(({ answers }) => answers.get(key)) as Answer | undefined;
-  const error = useLoad(cursor && `${extent} of ${key} at ${cursor}`, () => loadAnswer(key, ask));
+  const error = useLoad(dueAt && `${extent} of ${key} at ${dueAt}`, () => loadAnswer(key, extent, ask));
   return { answer, error };
 }
+
+export interface Asked<Answer> {
+  answer: Answer | undefined;
+  error: unknown;
+}
+
+/** A figure of an answer. One that is not known must never read as zero. */
+export function figureOf<Answer>({ answer, error }: Asked<Answer>, format: (answer: Answer) => string): string {
+  if (answer !== undefined) return format(answer);
+  return error ? "Not loaded" : "…";
+}
+
+export const isOutdated = ({ answer, error }: Asked<unknown>): boolean => answer !== undefined && error !== undefined;

@@ -42,8 +42,8 @@ export function usePagedAnswer<Item>(url: string, filter: Record<string, string>
   const items = answer?.items ?? NO_ITEMS;
 
   function remainder(): Remainder {
-    if (answer?.nextCursor === null) return "none";
     if (error) return "unavailable";
+    if (answer?.nextCursor === null) return "none";
     return items.length < count ? "loading" : "more";
   }
 

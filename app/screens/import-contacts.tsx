@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { Linking } from "react-native";
 
 import { ContactChooser } from "@/components/clients/contact-chooser";
 import { useAddressBook } from "@/components/clients/use-address-book";
@@ -10,9 +9,10 @@ import { Notice } from "@/components/ui/notice";
 import { Progress } from "@/components/ui/progress";
 import { Screen, ScrollBody } from "@/components/ui/screen";
 import { counted } from "@/core/text";
-import { showError, showToast } from "@/lib/toast";
+import { openSystemSettings } from "@/lib/device/system-settings";
+import { showToast } from "@/lib/toast";
 
-const OPEN_SETTINGS = { label: "Open settings", onPress: () => void Linking.openSettings().catch(showError) };
+const OPEN_SETTINGS = { label: "Open settings", onPress: openSystemSettings };
 
 const OBSTACLES = {
   denied: {

@@ -7,6 +7,7 @@ import { Box } from "@/components/ui/elements";
 import { EmptyState } from "@/components/ui/empty-state";
 import { TabHeader } from "@/components/ui/headers";
 import { ListEnd } from "@/components/ui/list-end";
+import { Notice } from "@/components/ui/notice";
 import { PeriodBar } from "@/components/ui/period-bar";
 import { Screen, useContentStyle } from "@/components/ui/screen";
 import { Segmented } from "@/components/ui/segmented";
@@ -16,6 +17,7 @@ import { TransactionSheet } from "@/components/wallet/transaction-sheet";
 import { usePeriod } from "@/components/wallet/use-period";
 import { useWallet } from "@/components/wallet/use-wallet";
 import type { Transaction } from "@/core/records";
+import { isOutdated } from "@/hooks/use-loaded";
 import { formatPeriod } from "@/lib/formats";
 
 const PERIODS = [
@@ -34,6 +36,9 @@ export function WalletTab() {
 
   const header = (
     <Box className="gap-2.5 pb-2">
+      {(isOutdated(balance) || isOutdated(report)) && (
+        <Notice tone="caution" icon="cloud-off" text="These figures are from an earlier look and may be out of date." />
+      )}
       <BalanceCard balance={balance} />
       <Segmented label="Period" options={PERIODS} value={period} onChange={setPeriod} />
       <PeriodBar period={period} title={formatPeriod(day, period)} onStep={step} />

@@ -8,7 +8,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { callLink, writeLink } from "@/core/contact-links";
 import type { Client, ClientWithSpend } from "@/core/records";
 import { useFormats } from "@/hooks/use-business";
-import { useAnswer } from "@/hooks/use-loaded";
+import { figureOf, isOutdated, useAnswer } from "@/hooks/use-loaded";
 import { get } from "@/lib/api/request";
 import { showProblem } from "@/lib/toast";
 import { InitialsTile } from "./client-card";
@@ -56,11 +56,11 @@ function Fact({ label, value, hint }: { label: string; value: string; hint?: str
 
 function LifetimeSpend({ clientId }: { clientId: string }) {
   const { money } = useFormats();
-  const { answer, error } = useAnswer(`spend of ${clientId}`, async () => {
+  const spend = useAnswer(`spend of ${clientId}`, async () => {
     return (await get<ClientWithSpend>(`/clients/${clientId}`)).lifetimeSpendMinor;
   });
-  const unknown = error ? "Not loaded" : "…";
-  return <Fact label="Lifetime spend" value={answer === undefined ? unknown : money.format(answer)} />;
+  const hint = isOutdated(spend) ? "From an earlier look. It may be out of date." : undefined;
+  return <Fact label="Lifetime spend" value={figureOf(spend, money.format)} hint={hint} />;
 }
 
 function remindersOf({ email, emailOptOut }: Client) {

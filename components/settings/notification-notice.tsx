@@ -1,7 +1,6 @@
-import { Linking } from "react-native";
-
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
+import { openSystemSettings } from "@/lib/device/system-settings";
 import { askToNotify, useNotifying } from "@/lib/notifications/sync";
 
 const OTHER_DEVICES = "A change made on another device reaches them the next time the app is open on the phone.";
@@ -29,7 +28,7 @@ export function NotificationNotice() {
           {permission === "askable" ? (
             <Button label="Allow notifications" kind="neutral" onPress={askToNotify} />
           ) : (
-            <Button label="Open system settings" kind="neutral" onPress={() => Linking.openSettings()} />
+            <Button label="Open system settings" kind="neutral" onPress={openSystemSettings} />
           )}
         </Notice>
       );

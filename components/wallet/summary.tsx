@@ -5,24 +5,17 @@ import { TINTS, type Tint } from "@/components/ui/tones";
 import type { Period } from "@/core/dates";
 import type { WalletReport } from "@/core/records";
 import { useFormats } from "@/hooks/use-business";
+import { figureOf, type Asked } from "@/hooks/use-loaded";
 import { cn } from "@/lib/cn";
 import { BarChart } from "./bar-chart";
 import { FLOW_TYPES, FLOWS, signed } from "./flows";
 
-interface Asked<Answer> {
-  answer: Answer | undefined;
-  error: unknown;
-}
-
 /** The most characters that a small phone fits on a line of the largest type. */
 const DISPLAY_LENGTH = 12;
 
-/** An amount that is not known must never read as zero. */
-const unknownAmount = (error: unknown) => (error ? "Not loaded" : "…");
-
-export function BalanceCard({ balance: { answer, error } }: { balance: Asked<number> }) {
+export function BalanceCard({ balance }: { balance: Asked<number> }) {
   const { money } = useFormats();
-  const amount = answer === undefined ? unknownAmount(error) : money.format(answer);
+  const amount = figureOf(balance, money.format);
   return (
     <Box accessible testID="balance" className="rounded-2xl bg-brand p-4">
       <Text variant="overline" tone="onBrand">
@@ -63,10 +56,10 @@ function Figure({ label, amount, legend }: FigureProps) {
   );
 }
 
-export function PeriodSummary({ period, report: { answer, error } }: { period: Period; report: Asked<WalletReport> }) {
+export function PeriodSummary({ period, report: asked }: { period: Period; report: Asked<WalletReport> }) {
   const { money } = useFormats();
   const shown = (amountOf: (report: WalletReport) => number) =>
-    answer ? signed(money, amountOf(answer)) : unknownAmount(error);
+    figureOf(asked, (report) => signed(money, amountOf(report)));
 
   return (
     <Card className="gap-3 p-4 pb-2">
@@ -77,7 +70,7 @@ export function PeriodSummary({ period, report: { answer, error } }: { period: P
         })}
         <Figure label="Net" amount={shown(({ netMinor }) => netMinor)} />
       </Box>
-      <BarChart period={period} buckets={answer?.buckets} />
+      <BarChart period={period} buckets={asked.answer?.buckets} />
     </Card>
   );
 }

@@ -14,6 +14,9 @@ export class ApiError extends Error {
   }
 }
 
+export const unreachable = () =>
+  new ApiError("unreachable", "Can't reach the server. Check your connection and try again.");
+
 export const failedWith = (error: unknown, ...codes: FailureCode[]): error is ApiError =>
   error instanceof ApiError && codes.includes(error.code);
 

@@ -1,13 +1,11 @@
 import { AxiosError, create, isAxiosError, type AxiosRequestConfig } from "axios";
 
 import type { ErrorBody } from "@/core/errors";
-import { ApiError } from "./error";
+import { ApiError, unreachable } from "./error";
 
 const TIMEOUT_MS = 15_000;
 
 const client = create({ timeout: TIMEOUT_MS, transitional: { clarifyTimeoutError: true } });
-
-const unreachable = () => new ApiError("unreachable", "Can't reach the server. Check your connection and try again.");
 
 function failureOf(error: unknown, waitedMs: number): unknown {
   if (!isAxiosError<Partial<ErrorBody> | null>(error)) return error;

@@ -1,5 +1,6 @@
 import type { AxiosRequestConfig } from "axios";
 
+import type { FeedTable } from "@/core/changes";
 import { changedFields } from "@/core/lists";
 import * as Records from "@/core/records";
 import type { AppointmentChange, AppointmentInput } from "@/core/schemas/appointments";
@@ -7,8 +8,10 @@ import type { BusinessInput, TimeOffInput } from "@/core/schemas/business";
 import type { CategoryInput, PackageInput, ServiceInput } from "@/core/schemas/catalogue";
 import type { ClientInput, VehicleInput } from "@/core/schemas/clients";
 import type { TransactionInput } from "@/core/schemas/transactions";
+import { withRecords } from "../cache/apply";
+import { useCache } from "../cache/store";
 import { refresh } from "../cache/sync";
-import { OFFLINE } from "../connection";
+import { OFFLINE, useConnection } from "../connection";
 import { memoEach } from "../memo";
 import { ApiError, failedWith } from "./error";
 import { request } from "./request";
@@ -47,22 +50,47 @@ export async function writing<Answer>(save: () => Promise<Answer>): Promise<Answ
 
 export const write = <Answer>(config: AxiosRequestConfig): Promise<Answer> => writing(() => request<Answer>(config));
 
+const TABLES = {
+  categories: "categories",
+  services: "services",
+  packages: "packages",
+  clients: "clients",
+  vehicles: "vehicles",
+  "time-off": "timeOff",
+  appointments: "appointments",
+  transactions: undefined,
+} satisfies Record<Resource, FeedTable | undefined>;
+
+/** Where the connection is lost between a save and its refresh, the record must not look lost, nor its time free. */
+async function writeRecord<Name extends Resource>(resource: Name, config: AxiosRequestConfig): Promise<Stored<Name>> {
+  const before = useCache.getState();
+  const saved = await write<Stored<Name>>(config);
+  const table = TABLES[resource];
+  // An unmoved cursor means that the feed has brought nothing newer, and will bring this record again.
+  useCache.setState((cache) =>
+    useConnection.getState().isOffline && cache.cursor === before.cursor && cache.business === before.business
+      ? { currentAnswers: {}, ...(table && { [table]: withRecords<{ id: string }>(cache[table], [saved]) }) }
+      : cache,
+  );
+  return saved;
+}
+
 export const saveBusiness = (data: Partial<BusinessInput>) =>
   write<Records.Business>({ method: "PUT", url: "/business", data });
 
 export const updateRecord = <Name extends Resource>(resource: Name, id: string, data: Change<Name>) =>
-  write<Stored<Name>>({ method: "PUT", url: `/${resource}/${id}`, data });
+  writeRecord(resource, { method: "PUT", url: `/${resource}/${id}`, data });
 
 /** `id` is chosen once for a draft, so that sending it again can never make a second record. */
 export async function createRecord<Name extends Resource>(resource: Name, id: string, input: Input<Name>) {
   try {
-    return await write<Stored<Name>>({ method: "POST", url: `/${resource}`, data: { id, ...input } });
+    return await writeRecord(resource, { method: "POST", url: `/${resource}`, data: { id, ...input } });
   } catch (error) {
     if (!failedWith(error, "stale")) throw error;
     // An earlier try got through though its answer was lost, and the draft has changed since.
     const { version } = error.details.current as { version?: number };
     if (version !== undefined && version > Records.FIRST_VERSION) throw error;
-    return write<Stored<Name>>({ method: "PUT", url: `/${resource}/${id}`, data: { ...input, version } });
+    return writeRecord(resource, { method: "PUT", url: `/${resource}/${id}`, data: { ...input, version } });
   }
 }
 
@@ -85,7 +113,11 @@ export function saveRecord<Name extends Exclude<Resource, "appointments">>(
   input: Input<Name>,
 ): Promise<Stored<Name>> {
   if (!target.opened) return createRecord(resource, target.id, input);
-  return write({ method: "PUT", url: `/${resource}/${target.id}`, data: editsOf(target.opened, input) });
+  return writeRecord(resource, {
+    method: "PUT",
+    url: `/${resource}/${target.id}`,
+    data: editsOf(target.opened, input),
+  });
 }
 
 export async function deleteRecord(resource: Resource, id: string): Promise<void> {

@@ -21,5 +21,20 @@ export function withChanges(cache: Cache, { cursor, snapshot, business, changed,
     table,
     withRecords<{ id: string }>(before[table], changed[table], deleted[table]),
   ]);
-  return { ...before, ...Object.fromEntries(tables), cursor, business: business ?? before.business };
+  return {
+    ...before,
+    ...Object.fromEntries(tables),
+    cursor,
+    business: business ?? before.business,
+    currentAnswers: {},
+  };
+}
+
+const ANSWERS_KEPT = 40;
+
+export function withAnswer(cache: Cache, key: string, extent: number, answer: unknown): Cache {
+  const others = [...cache.answers].filter(([other]) => other !== key);
+  const answers = new Map([...others.slice(1 - ANSWERS_KEPT), [key, answer]]);
+  const current = Object.entries({ ...cache.currentAnswers, [key]: extent }).filter(([kept]) => answers.has(kept));
+  return { ...cache, answers, currentAnswers: Object.fromEntries(current) };
 }

@@ -41,6 +41,11 @@ test("what was written is read back", async () => {
   expect(await readCache(OWNER)).toEqual({ cache, refreshedAt: 1 });
 });
 
+test("a cache that does not say which answers are current opens, with none current", async () => {
+  await store({ ...cache, currentAnswers: undefined });
+  expect((await readCache(OWNER)).cache).toEqual(cache);
+});
+
 test("only the changed month is written, and its old file goes", async () => {
   const before = await files.names();
   await store(moved);

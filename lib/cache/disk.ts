@@ -27,7 +27,7 @@ interface Manifest {
   format: number;
   owner: string;
   refreshedAt: number | null;
-  state: Pick<Cache, "cursor" | "business" | "appointmentsFrom" | "olderMonths">;
+  state: Pick<Cache, "cursor" | "business" | "appointmentsFrom" | "olderMonths" | "currentAnswers">;
   parts: { collection: Collection; file: string }[];
 }
 
@@ -77,8 +77,8 @@ export async function writeCache(owner: string, { cache, refreshedAt }: StoredCa
     parts.push({ collection, file });
   }
 
-  const { cursor, business, appointmentsFrom, olderMonths } = cache;
-  const state = { cursor, business, appointmentsFrom, olderMonths };
+  const { cursor, business, appointmentsFrom, olderMonths, currentAnswers } = cache;
+  const state = { cursor, business, appointmentsFrom, olderMonths, currentAnswers };
   const manifest: Manifest = { format: FORMAT, owner, refreshedAt, state, parts };
   await files.write(MANIFEST, JSON.stringify({ checksum: checksum(JSON.stringify(manifest)), manifest }));
   known = written;

@@ -22,6 +22,8 @@ export interface Cache extends Tables {
   olderMonths: readonly Month[];
   /** The last answers to questions that only the server can answer, the latest last. */
   answers: ById<unknown>;
+  /** The answers that were given since the last write to the business, each with how much of it was asked for. */
+  currentAnswers: Readonly<Record<string, number>>;
 }
 
 export const EMPTY_CACHE: Cache = {
@@ -31,6 +33,7 @@ export const EMPTY_CACHE: Cache = {
   appointmentsFrom: Infinity,
   olderMonths: [],
   answers: new Map(),
+  currentAnswers: {},
   categories: new Map(),
   services: new Map(),
   packages: new Map(),

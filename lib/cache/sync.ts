@@ -1,11 +1,11 @@
 import type { Changes } from "@/core/changes";
 import type { Appointment, Page } from "@/core/records";
 import type { Span } from "@/core/spans";
-import { failedWith } from "../api/error";
+import { failedWith, unreachable } from "../api/error";
 import { get } from "../api/request";
 import { useConnection } from "../connection";
 import { oneAtATime } from "../one-at-a-time";
-import { withChanges, withRecords } from "./apply";
+import { withAnswer, withChanges, withRecords } from "./apply";
 import { missingMonths, spanOfMonth } from "./months";
 import { EMPTY_CACHE, useCache } from "./store";
 
@@ -36,6 +36,10 @@ export function refresh(): Promise<void> {
   return waitingRefresh;
 }
 
+/** Only a refresh tries a server that is away. Other reads would each wait out a timeout, and hold up the next. */
+const whileOnline = <Result>(read: () => Promise<Result>): Promise<Result> =>
+  inTurn(() => (useConnection.getState().isOffline ? Promise.reject(unreachable()) : read()));
+
 /** Adds appointments to the cache, where the change feed keeps them right from then on. */
 function hold(appointments: Appointment[]): void {
   useCache.setState((cache) => {
@@ -51,14 +55,14 @@ async function fetchPage(filter: object): Promise<Page<Appointment>> {
 }
 
 /** One page of `GET /appointments`, whose appointments are in the cache afterwards. */
-export const loadAppointmentPage = (filter: object): Promise<Page<Appointment>> => inTurn(() => fetchPage(filter));
+export const loadAppointmentPage = (filter: object): Promise<Page<Appointment>> => whileOnline(() => fetchPage(filter));
 
 export const loadAppointment = (id: string): Promise<void> =>
-  inTurn(async () => hold([await get<Appointment>(`/appointments/${encodeURIComponent(id)}`)]));
+  whileOnline(async () => hold([await get<Appointment>(`/appointments/${encodeURIComponent(id)}`)]));
 
 /** Makes sure that the cache knows every appointment in `span`. */
 export const loadSpan = (span: Span): Promise<void> =>
-  inTurn(async () => {
+  whileOnline(async () => {
     for (const month of missingMonths(useCache.getState(), span)) {
       const { start, end } = spanOfMonth(month);
       const range = { from: new Date(start).toISOString(), to: new Date(end).toISOString(), limit: 1000 };
@@ -68,15 +72,9 @@ export const loadSpan = (span: Span): Promise<void> =>
     }
   });
 
-const ANSWERS_KEPT = 40;
-
 /** Asks the server, and keeps the answer under `key` for the next time and for when it is away. */
-export async function loadAnswer(key: string, ask: () => Promise<unknown>): Promise<void> {
-  await inTurn(async () => {
+export const loadAnswer = (key: string, extent: number, ask: () => Promise<unknown>): Promise<void> =>
+  whileOnline(async () => {
     const answer = await ask();
-    useCache.setState(({ answers }) => {
-      const others = [...answers].filter(([other]) => other !== key);
-      return { answers: new Map([...others.slice(1 - ANSWERS_KEPT), [key, answer]]) };
-    });
+    useCache.setState((cache) => withAnswer(cache, key, extent, answer));
   });
-}
