@@ -1,1 +1,1 @@
-export default () => globalThis.server.dispose();
+export default () => Promise.all(globalThis.servers.map((server) => server.dispose()));

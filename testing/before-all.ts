@@ -14,15 +14,17 @@ async function compileStyles(platform) {
   return cssToReactNativeRuntime(css, { ...cssToReactNativeRuntimeOptions, inlineRem: 16 });
 }
 
-/** One real server for the whole run: each test makes an account of its own. */
+const serve = () => startServer({}, ["--import", "tsx", "server/cli.ts"]);
+
+/** Each test makes an account of its own. A server takes 100 an hour from one address, so each platform gets one. */
 export default async function beforeAll() {
-  const [server, ios, android] = await Promise.all([
-    startServer({}, ["--import", "tsx", "server/cli.ts"]),
+  const [servers, ios, android] = await Promise.all([
+    Promise.all([serve(), serve()]),
     compileStyles("ios"),
     compileStyles("android"),
   ]);
-  globalThis.server = server;
-  process.env.TEST_SERVER_URL = server.url;
-  process.env.TEST_STYLES = join(server.dataDir, "styles.json");
+  globalThis.servers = servers;
+  process.env.TEST_SERVER_URLS = JSON.stringify({ ios: servers[0].url, android: servers[1].url });
+  process.env.TEST_STYLES = join(servers[0].dataDir, "styles.json");
   writeFileSync(process.env.TEST_STYLES, JSON.stringify({ ios, android }));
 }

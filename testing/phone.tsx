@@ -15,7 +15,7 @@ import { keychain } from "./stand-ins/secure-store";
 export { at, MONDAY, PASSWORD, TUESDAY } from "@/e2e/support/shop";
 export { addressBook, keychain, network, notificationCentre };
 
-export const SERVER_URL = process.env.TEST_SERVER_URL;
+export const SERVER_URL = JSON.parse(process.env.TEST_SERVER_URLS)[Platform.OS];
 
 /** An account with a business, filled through the API. */
 export const newShop = (business?) => createShop(SERVER_URL, business);
