@@ -3,7 +3,11 @@ const plugin = require("tailwindcss/plugin");
 
 const { colours, fonts, typeScale } = require("./theme.config");
 
-const isWeb = process.env.NATIVEWIND_OS === "web";
+/** Unused, and yet they would give a browser some fifty variables to work out for every element. */
+const VARIABLE_MAKERS = [
+  ...["backgroundOpacity", "borderOpacity", "textOpacity", "borderSpacing", "transform", "touchAction", "contain"],
+  ...["scrollSnapType", "gradientColorStops", "fontVariantNumeric", "ringWidth", "filter", "backdropFilter"],
+];
 
 const mapValues = (object, change) =>
   Object.fromEntries(Object.entries(object).map(([name, value]) => [name, change(value, name)]));
@@ -16,15 +20,14 @@ const variablesOf = (scheme) =>
 const inPixels = (scale) => mapValues(scale, (size) => (size.endsWith("rem") ? `${parseFloat(size) * 16}px` : size));
 
 // A browser's large text acts like a phone's: only the text grows, and no further than its `maxFontSizeMultiplier`.
-const textLength = (points) => (isWeb ? `min(${points / 16}rem, ${points}px * var(--text-cap, 2))` : `${points}px`);
+const textLength = (points) =>
+  process.env.NATIVEWIND_OS === "web" ? `min(${points / 16}rem, ${points}px * var(--text-cap, 2))` : `${points}px`;
 
 /** @type {import("tailwindcss").Config} */
 module.exports = {
   content: ["./{app,components}/**/*.{ts,tsx}"],
   presets: [require("nativewind/preset")],
-  // Without these two, a browser works out fifty unused variables for every element.
-  experimental: { optimizeUniversalDefaults: isWeb },
-  corePlugins: { backgroundOpacity: false, borderOpacity: false, textOpacity: false },
+  corePlugins: Object.fromEntries(VARIABLE_MAKERS.map((name) => [name, false])),
   theme: {
     colors: {
       transparent: "transparent",

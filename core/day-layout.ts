@@ -34,6 +34,8 @@ const COUNT_REACH_MIN = 60;
 /** Free bays get a lane of their own for as long as lanes stay this wide. */
 const ROOMY_LANE = 64;
 const TIGHT_LANE = 56;
+/** Room for a word, which a whole phone's width can spare. */
+const READABLE_RAIL = 56;
 
 export function atLeastTappable<Item extends Extent>(extent: Item): Item {
   const start = Math.min(extent.start, DAY_MINUTES - SHORTEST_BLOCK_MIN);
@@ -85,7 +87,7 @@ export function layOutDay(
   capacity: number,
   column: number,
 ): DayLayout {
-  const rail = Math.max(10, column / 10);
+  const rail = Math.max(column < 300 ? 10 : READABLE_RAIL, column / 10);
   const railLanes = Math.max(1, Math.floor(rail / 16));
   const onRail = calledOff.map(atLeastTappable);
   const meetsRail = ({ members }: Cluster<JobPiece>) =>

@@ -40,7 +40,7 @@ test("a tap beside a job or a cancelled one books at that step, and a tap on a b
   const job = await shop.book(at(MONDAY, "10:00"));
   await shop.book(at(MONDAY, "10:00"), { status: "cancelled" });
   const page = await app.open(shop);
-  expect(await block(page, job).innerText()).toMatch(/VW Golf\s+AB12 CDE\s+Ana Díaz\s+Oil change/);
+  expect(await block(page, job).innerText()).toMatch(/VW Golf\s+Oil change\s+Ana Díaz\s+AB12 CDE/);
 
   await tapAt(page, MONDAY, 10.4, 280);
   await expectAddress(page, { start: at(MONDAY, "10:15") });

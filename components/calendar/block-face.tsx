@@ -20,7 +20,7 @@ export interface JobFacts {
   times: string;
 }
 
-/** What a block says, the most telling first. */
+/** What a block says, the most telling first. Where it has room for them, the services are its second line. */
 function linesOf({ vehicle, clientName, services, times }: JobFacts, width: number, room: number): string[] {
   if (width < WIDTHS.words) {
     const firstName = clientName.split(" ")[0] ?? "";
@@ -29,9 +29,10 @@ function linesOf({ vehicle, clientName, services, times }: JobFacts, width: numb
   if (width < WIDTHS.facts) {
     const ifItFits = (text: string) => (text.length * LETTER_WIDTH < width - 10 ? text : undefined);
     const name = vehicle && (ifItFits(vehicleName(vehicle)) ?? vehicle.model);
-    return [name, vehicle?.plate, clientName, services, ifItFits(times)].filter((line) => line != null);
+    const lines = name ? [name, services, clientName, vehicle.plate] : [clientName, services];
+    return [...lines, ifItFits(times)].filter((line) => line != null);
   }
-  const [first = "", ...others] = [...(vehicle ? [vehicleWithPlate(vehicle)] : []), clientName, services];
+  const [first = "", ...others] = vehicle ? [vehicleWithPlate(vehicle), services, clientName] : [clientName, services];
   if (room === 1) return [[first, ...others].join(" · ")];
   return room === 2 ? [first, others.join(" · ")] : [first, ...others, times];
 }
@@ -42,7 +43,7 @@ const roomIn = (height: number) => Math.max(1, Math.floor((height - topOf(height
 
 const sidewaysLength = (height: number, hasMark: boolean) => height - (hasMark ? 19 : 6);
 
-/** As much of the vehicle, plate, client and services as fits. */
+/** As much of the vehicle, services, client and plate as fits. */
 export function linesThatFit(facts: JobFacts, width: number, height: number, hasMark: boolean): string[] {
   if (!isSideways(width)) return linesOf(facts, width, roomIn(height)).slice(0, roomIn(height));
   const length = sidewaysLength(height, hasMark);
@@ -71,7 +72,7 @@ export function BlockFace({ lines, width, height, mark, isBlank }: BlockFaceProp
           <Words
             numberOfLines={1}
             maxFontSizeMultiplier={1}
-            className={`max-w-[2000px] rotate-90 font-strong ${SMALLEST_TEXT} ${ink}`}
+            className={`max-w-[2000px] font-strong [transform:rotate(90deg)] ${SMALLEST_TEXT} ${ink}`}
             style={{ width: length, marginTop: (length - LINE_HEIGHT) / 2 + 2 }}
           >
             {lines.join(" · ")}
@@ -85,6 +86,8 @@ export function BlockFace({ lines, width, height, mark, isBlank }: BlockFaceProp
   const isNarrow = width < WIDTHS.words;
   const size = isNarrow ? `px-0.5 ${SMALLEST_TEXT}` : width < WIDTHS.facts ? "px-1 text-tiny" : "px-1.5 text-tiny";
   const markTop = top + 1 + (isNarrow && roomIn(height) > lines.length ? lines.length * LINE_HEIGHT : 0);
+  const spare = isNarrow ? 0 : roomIn(height) - lines.length;
+  const serviceRows = spare > 1 ? 3 : spare > 0 ? 2 : 1;
   const firstLine = mark && markTop < LINE_HEIGHT ? "font-strong pr-4" : "font-strong";
 
   return (
@@ -92,7 +95,7 @@ export function BlockFace({ lines, width, height, mark, isBlank }: BlockFaceProp
       {lines.map((line, index) => (
         <Words
           key={index}
-          numberOfLines={1}
+          numberOfLines={index === 1 ? serviceRows : 1}
           maxFontSizeMultiplier={isNarrow ? 1 : 1.3}
           className={`w-full ${size} ${ink} ${index === 0 ? firstLine : "font-regular"}`}
           style={index === 0 ? { marginTop: top } : undefined}

@@ -6,7 +6,7 @@ import { Press } from "@/components/ui/elements";
 import { Text } from "@/components/ui/text";
 import { isInWorkshop } from "@/core/agenda";
 import type { Block, Count } from "@/core/day-layout";
-import { servicesSummary, vehicleWithPlate } from "@/core/names";
+import { servicesSummary, vehicleName } from "@/core/names";
 import type { Status } from "@/core/records";
 import { STATUS_NAMES } from "@/core/statuses";
 import { counted } from "@/core/text";
@@ -61,7 +61,9 @@ export const JobBlock = memo(function JobBlock({ box, columnLeft, known, isLifte
   // The name starts with what is on show, which is what someone who steers by voice will say.
   const spoken = [
     shown,
-    ...[vehicle && vehicleWithPlate(vehicle), clientName, services].filter((fact) => fact && !shown.includes(fact)),
+    ...[vehicle && vehicleName(vehicle), vehicle?.plate, clientName, services].filter(
+      (fact) => fact && !shown.includes(fact),
+    ),
     `${dayAndTime(span.start)} – ${end(span)}`,
     STATUS_NAMES[job.status],
     isOverbooked && "Overbooked",
