@@ -6,7 +6,7 @@ import { usePalette } from "@/components/ui/palette";
 import type { StackParams } from "@/lib/routes";
 import { deferred } from "./lazy-screens";
 import { forgetAddress, LINKING } from "./linking";
-import { ScreenFrame } from "./screen-frame";
+import { StackFrame } from "./screen-frame";
 import { TabNavigator } from "./tab-navigator";
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -27,7 +27,7 @@ export function Navigation() {
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={({ route, navigation, children }) => (
-          <ScreenFrame onBack={route.name === "Tabs" ? undefined : navigation.goBack}>{children}</ScreenFrame>
+          <StackFrame onBack={route.name === "Tabs" ? undefined : navigation.goBack}>{children}</StackFrame>
         )}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -160,3 +160,33 @@ test("names with markup, quotes, line breaks, emoji and right-to-left text stay 
   }
   expect(await field(page, "Note").inputValue()).toBe(name);
 });
+
+test("the keyboard keeps its place: in a group, in a sheet, and on return from a screen", async () => {
+  const shop = await app.shop();
+  const job = await shop.book(
+    await shop.addClient("Ana Díaz"),
+    [await shop.addService("Oil", 4000, 60)],
+    at(MONDAY, "09:00"),
+  );
+  const page = await app.open(shop);
+  const expectFocusOn = (control) => control.and(page.locator(":focus")).waitFor();
+  const control = (role, name) => page.getByRole(role, { name, exact: true }).last();
+
+  await control("radio", "Day").press("ArrowLeft");
+  await expectFocusOn(control("radio", "Month"));
+  await control("tab", "Wallet").press("Tab");
+  expect(await page.evaluate(() => document.activeElement.tagName)).toBe("BODY");
+
+  await page.getByTestId(`block-${job.id}`).press("Enter");
+  await control("button", "Complete").press("Enter");
+  await expectFocusOn(page.getByRole("dialog").getByRole("button", { name: "Close" }));
+  await page.keyboard.press("Enter");
+  await page.getByRole("dialog").waitFor({ state: "detached" });
+  await control("button", "Close").press("Enter");
+  await expectFocusOn(page.getByTestId(`block-${job.id}`));
+});
+
+test("nothing makes the page wider than a small phone", async () => {
+  const page = await app.open(await app.shop(), "services", { viewport: { width: 320, height: 568 } });
+  expect(await page.evaluate(() => document.body.scrollWidth)).toBe(320);
+});

@@ -48,6 +48,10 @@ test("it opens at today, goes on to earlier days, and has a shortcut to them and
   await page.getByRole("button", { name: /Ana Díaz.*Overdue/ }).waitFor();
   await press(page, /Back to today/);
   await see(page, "Today, Mon 1 Jul");
+
+  await press(page, /Show earlier/);
+  await search(page, "lukasz");
+  await expectHeadings(page, ["Today, Mon 1 Jul"]);
 });
 
 test("the status filter and the search reach over all history", async () => {

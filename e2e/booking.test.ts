@@ -141,6 +141,7 @@ describe("the client step", () => {
 
     await field(page, "Phone").fill("+44 7700 900123");
     await see(page, "Ana Díaz has the same phone.");
+    await field(page, "Make").clear();
     await press(page, "Use Ana Díaz");
     await page.getByRole("radio", { name: "VW Golf · AB12 CDE", checked: false }).waitFor();
     expect(await shop.list("/clients")).toHaveLength(1);

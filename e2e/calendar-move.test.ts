@@ -128,6 +128,28 @@ test("a move that is given up, refused or cannot be sent puts the block back", a
   expect(await storedStart()).toBe(job.start);
 });
 
+test("Undo stays clear of the + button, and goes when an editor opens", async () => {
+  const { shop, job } = await shopWithJob();
+  const page = await app.open(shop);
+  await drop(page, mouseOf(page), job, MONDAY, 11);
+  await press(page, "Move");
+  const undo = page.getByRole("button", { name: "Undo" });
+  await undo.hover();
+  const [{ y, height }, add] = [await undo.boundingBox(), await page.getByLabel("New appointment").boundingBox()];
+  expect(y + height).toBeLessThan(add.y);
+
+  await press(page, "New appointment");
+  await undo.waitFor({ state: "detached", timeout: 4000 });
+});
+
+test("Move to… on a job of last week opens on a day that has slots", async () => {
+  const { shop, job } = await shopWithJob(at("2030-06-25", "09:00"));
+  const page = await app.open(shop, `appointments/${job.id}`);
+  await press(page, "Move to…");
+  await page.getByRole("radio", { name: "08:00, ready by 09:00" }).waitFor();
+  await see(page, "Monday 1 July");
+});
+
 test("Undo does not take a bay that another job has taken since", async () => {
   const { shop, job, book, storedStart } = await shopWithJob();
   const page = await app.open(shop);

@@ -189,3 +189,15 @@ test("a refused token leads to sign-in, and the draft is still there afterwards"
   await saveBooking(page);
   expect(await shop.list("/appointments")).toHaveLength(1);
 });
+
+test("the browser's Back asks before it drops what was typed into a sheet", async () => {
+  const shop = await app.shop();
+  await shop.addClient("Ana Díaz");
+  const page = await app.open(shop, "clients");
+  await press(page, /Ana Díaz/);
+  await press(page, "Edit client");
+  await field(page, "Note").fill("Prefers mornings");
+  await page.goBack();
+  await press(page, "Keep editing");
+  expect(await field(page, "Note").inputValue()).toBe("Prefers mornings");
+});

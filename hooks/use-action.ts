@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from "react";
 
-import { hideProblem, showError } from "@/lib/toast";
+import { hideToast, showError } from "@/lib/toast";
 
 /** Runs what a button does: a second tap while it runs is ignored, and a failure is shown. */
 export function useAction() {
@@ -12,7 +12,7 @@ export function useAction() {
     if (isRunning.current) return;
     isRunning.current = true;
     setBusy(true);
-    hideProblem();
+    hideToast("problem");
     try {
       await action();
     } catch (error) {

@@ -21,8 +21,8 @@ export const showToast = (message: string, action?: ToastAction): void =>
 export const showProblem = (message: string, position?: "top"): void =>
   show({ type: "problem", text1: message, visibilityTime: 6000, ...(position && { position }) });
 
-export function hideProblem(): void {
-  if (onShow?.type === "problem") Toast.hide();
+export function hideToast(type: "done" | "problem"): void {
+  if (onShow?.type === type) Toast.hide();
 }
 
 /** Call as a toast host mounts. The result, called once it is gone, hands its toast to the host beneath. */

@@ -1,10 +1,12 @@
+import { useEffect } from "react";
+
 import { Box } from "@/components/ui/elements";
 import { StackHeader } from "@/components/ui/headers";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import type { Day } from "@/core/dates";
+import { hideToast } from "@/lib/toast";
 import { ClientStep } from "./client-step";
-import { STEPS } from "./draft";
 import { EditorFooter, TimeWarnings } from "./editor-footer";
 import { ServicesStep } from "./services-step";
 import { StepBar } from "./step-bar";
@@ -15,6 +17,8 @@ import { useBooking, type BookingOptions } from "./use-booking";
 type EditorProps = BookingOptions & { firstDay?: Day };
 
 export function Editor(props: EditorProps) {
+  // News of the last booking would cover this one's warnings.
+  useEffect(() => hideToast("done"), []);
   return (
     <Screen kind="stack">
       <Steps {...props} />
@@ -24,13 +28,13 @@ export function Editor(props: EditorProps) {
 
 function Steps({ firstDay, ...options }: EditorProps) {
   const booking = useBooking(options);
-  const { step, draft, edit, canMove } = booking;
+  const { steps, step, draft, edit, canMove } = booking;
   return (
     <>
       <StackHeader title={options.stored ? "Appointment" : "New appointment"} isForm>
         {canMove && (
           <Text variant="detail" tone="muted" maxFontSizeMultiplier={1.2}>
-            Step {STEPS.indexOf(step) + 1}/{STEPS.length}
+            Step {steps.indexOf(step) + 1}/{steps.length}
           </Text>
         )}
       </StackHeader>

@@ -21,7 +21,12 @@ interface SlotPillProps {
 export function SlotPill({ above, time, beneath, isChosen, onPress }: SlotPillProps) {
   const aside = (text: string | undefined) =>
     text && (
-      <Text variant="caption" tone={isChosen ? "onBrand" : "muted"} className="text-center text-tiny">
+      <Text
+        variant="caption"
+        tone={isChosen ? "onBrand" : "muted"}
+        maxFontSizeMultiplier={1.5}
+        className="text-center text-tiny"
+      >
         {text}
       </Text>
     );
@@ -62,7 +67,7 @@ export function SlotGrid({ slots, durationMin, chosen, onPick }: SlotGridProps) 
 
   const detailsOf = (start: number, freeBays = 0) =>
     [
-      durationMin > 0 && `ready by ${time(spanFrom(start, durationMin).end)}`,
+      durationMin > 0 && `ready by ${time(spanFrom(start, durationMin).end).replace(" ", "\u00a0")}`,
       capacity > 1 && `${counted(freeBays, "bay")} free`,
     ]
       .filter(Boolean)

@@ -5,7 +5,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { cn } from "@/lib/cn";
 import type { BookingStep } from "@/lib/routes";
-import { missingSteps, STEPS } from "./draft";
+import { missingSteps } from "./draft";
 import type { Booking } from "./use-booking";
 
 const NAMES: Record<BookingStep, string> = { client: "Client", services: "Services", time: "Time", summary: "Summary" };
@@ -13,11 +13,10 @@ const NAMES: Record<BookingStep, string> = { client: "Client", services: "Servic
 /** The four steps, to be taken in any order. */
 export function StepBar({ booking }: { booking: Booking }) {
   const missing = missingSteps(booking.draft);
-  const steps = booking.canEdit ? STEPS : STEPS.slice(-2);
   return (
     <Bar>
       <Box role="tablist" aria-label="Steps" className="flex-row gap-1.5">
-        {steps.map((step) => {
+        {booking.steps.map((step) => {
           const isOpen = step === booking.step;
           const isDone = step !== "summary" && !missing.includes(step);
           const hasClash = step === "time" && booking.clash !== null;

@@ -39,7 +39,7 @@ export function SummaryCard({ booking }: { booking: Booking }) {
         <Fact
           icon="directions-car"
           title={client || base ? clientName : "Choose a client"}
-          detail={[vehicle && vehicleWithPlate(vehicle), client?.phone].filter(Boolean).join(" · ") || undefined}
+          detail={[vehicle && vehicleWithPlate(vehicle), client?.phone].filter(Boolean).join("\n") || undefined}
           onPress={canEdit ? () => setStep("client") : undefined}
         />
         {client && (

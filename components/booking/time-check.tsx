@@ -102,7 +102,7 @@ export function ClashNotice({ job, clash, onPick, onBookAnyway, busy }: ClashNot
     <Notice tone="bad" icon="warning" title={`Conflict: no bay is free ${minutes}`}>
       <Box className="-mt-1.5 pl-7">
         {obstacles.map((obstacle, index) => (
-          <Text key={index} variant="detail" numberOfLines={1}>
+          <Text key={index} variant="detail" numberOfLines={2}>
             {obstacle}
           </Text>
         ))}

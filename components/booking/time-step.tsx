@@ -23,7 +23,7 @@ import { useFitQuery } from "./use-fit-query";
 const SOONEST_SHOWN = 3;
 
 export function TimeStep({ booking, firstDay }: { booking: Booking; firstDay?: Day }) {
-  const { id, draft, totals, edit } = booking;
+  const { id, base, draft, totals, edit } = booking;
   const { timeZone, slotStepMin } = useBusiness();
   const { time } = useFormats();
   const today = useToday();
@@ -32,7 +32,10 @@ export function TimeStep({ booking, firstDay }: { booking: Booking; firstDay?: D
 
   // The day on show follows the chosen time, until the owner looks at another.
   const [browsed, setBrowsed] = useState<{ day: Day; whileAt: number | null }>();
-  const chosenDay = draft.start === null ? undefined : dayAt(draft.start, timeZone);
+  const startDay = draft.start === null ? undefined : dayAt(draft.start, timeZone);
+  // A job that is to be moved out of the past has nothing to pick on its own day.
+  const isLeftBehind = base && Date.parse(base.start) === draft.start && (startDay ?? today) < today;
+  const chosenDay = isLeftBehind ? undefined : startDay;
   const browsedDay = browsed?.whileAt === draft.start ? browsed.day : undefined;
   const day = browsedDay ?? chosenDay ?? firstDay ?? soonest[0]?.date ?? today;
   const showDay = (shown: Day) => setBrowsed({ day: shown, whileAt: draft.start });

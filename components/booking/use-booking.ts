@@ -12,7 +12,7 @@ import { failedWith } from "@/lib/api/error";
 import { newId } from "@/lib/ids";
 import type { BookingStep } from "@/lib/routes";
 import { showProblem, showToast } from "@/lib/toast";
-import { missingSteps, readDiscount, type Draft } from "./draft";
+import { missingSteps, readDiscount, STEPS, type Draft } from "./draft";
 import { sendDraft, stepOfField } from "./draft-request";
 import { useTimeCheck, type PlacedJob } from "./time-check";
 import { useDraft } from "./use-draft";
@@ -57,7 +57,8 @@ export function useBooking({ stored, isGone = false, seed, firstStep }: BookingO
 
   const canEdit = !base || base.status === "scheduled";
   const canMove = canEdit || (base.status === "cancelled" && draft.status === "scheduled");
-  const step = canEdit || (canMove && chosenStep === "time") ? chosenStep : "summary";
+  const steps = canEdit ? STEPS : STEPS.slice(canMove ? -2 : -1);
+  const step = steps.includes(chosenStep) ? chosenStep : "summary";
 
   /** Resolves to what was stored, or to nothing where the editor now shows what stands in the way. */
   async function send(changes: Partial<Draft>, bookAnyway: boolean): Promise<Appointment | undefined> {
@@ -101,7 +102,7 @@ export function useBooking({ stored, isGone = false, seed, firstStep }: BookingO
   return {
     ...drafting,
     ...check,
-    ...{ base, stored, isGone, id, step, setStep, errors, totals, job, canEdit, canMove, isBusy, leave },
+    ...{ base, stored, isGone, id, steps, step, setStep, errors, totals, job, canEdit, canMove, isBusy, leave },
     isClashAccepted: check.clash !== null && isClashAccepted,
 
     /** Goes on to what the booking still lacks, as it will be after `changes`. */

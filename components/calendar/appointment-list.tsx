@@ -77,7 +77,9 @@ function NothingListed({ isFiltered, onClear }: { isFiltered: boolean; onClear: 
 }
 
 export function AppointmentList({ filter, onClearFilter }: { filter: ListFilter; onClearFilter: () => void }) {
-  const [skipsUpcoming, setSkipsUpcoming] = useState(false);
+  // A new search starts from today again, or it would miss what is booked.
+  const [skippedIn, setSkippedIn] = useState<string>();
+  const skipsUpcoming = skippedIn === filter.search;
   const { key, rows, hasUpcoming, mayHaveEarlier, overdue, ending, showMore } = useListing(filter, skipsUpcoming);
 
   const nothing = skipsUpcoming ? (
@@ -107,7 +109,11 @@ export function AppointmentList({ filter, onClearFilter }: { filter: ListFilter;
       contentContainerStyle={[useContentStyle(), { gap: 8 }]}
       ListHeaderComponent={
         skipsUpcoming || (hasUpcoming && mayHaveEarlier) ? (
-          <Shortcut isBack={skipsUpcoming} overdue={overdue} onPress={() => setSkipsUpcoming(!skipsUpcoming)} />
+          <Shortcut
+            isBack={skipsUpcoming}
+            overdue={overdue}
+            onPress={() => setSkippedIn(skipsUpcoming ? undefined : filter.search)}
+          />
         ) : null
       }
       ListEmptyComponent={ending === "more" ? null : nothing}

@@ -1,11 +1,9 @@
 import { memo } from "react";
-import type { GestureResponderEvent } from "react-native";
 
-import { Box, Press } from "@/components/ui/elements";
+import { Box, TapArea } from "@/components/ui/elements";
 import type { Day } from "@/core/dates";
 import { DayShading } from "./day-shading";
 import { minutesAt } from "./geometry";
-import { pressedY } from "./pointer";
 import type { CalendarDay } from "./use-agendas";
 
 interface DayColumnProps {
@@ -19,20 +17,18 @@ const TAP_SLACK = 2;
 
 /** A day's time, which lies beneath its jobs. */
 export const DayColumn = memo(function DayColumn({ agenda, width, onFreeTime }: DayColumnProps) {
-  function bookAt(event: GestureResponderEvent) {
-    if (agenda.knowledge === "known") onFreeTime(agenda.day, minutesAt(pressedY(event) + TAP_SLACK));
+  function bookAt(y: number) {
+    if (agenda.knowledge === "known") onFreeTime(agenda.day, minutesAt(y + TAP_SLACK));
   }
 
   return (
     <Box style={{ width }}>
       <DayShading agenda={agenda} isNarrow={width < 120} />
       {/* Without a pointer there is no position to book at; the + button is the way then. */}
-      <Press
-        aria-hidden
-        tabIndex={-1}
+      <TapArea
         testID={`free-${agenda.day}`}
         className="absolute inset-0 border-l border-muted/20 active:bg-brand/5"
-        onPress={bookAt}
+        onTap={bookAt}
       />
     </Box>
   );

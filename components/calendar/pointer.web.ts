@@ -1,7 +1,4 @@
-import type { GestureResponderEvent, View } from "react-native";
-
-/** In a browser a press is a click, which has no `locationY`. */
-export const pressedY = (event: GestureResponderEvent): number => (event.nativeEvent as unknown as MouseEvent).offsetY;
+import type { View } from "react-native";
 
 let isTakenOver = false;
 

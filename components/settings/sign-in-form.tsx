@@ -44,7 +44,8 @@ export function SignInForm() {
         await signIn(address, { ...credentials, create });
       } catch (error) {
         if (!failedWith(error, "unauthorized", "forbidden", "rate_limited", "unreachable")) throw error;
-        setRefusal(error.message);
+        const hint = !create && error.code === "unauthorized" ? " New here? Choose Create account." : "";
+        setRefusal(error.message + hint);
       }
     });
 

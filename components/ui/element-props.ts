@@ -1,4 +1,4 @@
-import type { AccessibilityProps, GestureResponderEvent, TextStyle, ViewProps, ViewStyle } from "react-native";
+import type { AccessibilityProps, TextStyle, ViewProps, ViewStyle } from "react-native";
 
 type Padding = `padding${"Top" | "Right" | "Bottom" | "Left" | "Inline"}`;
 
@@ -26,6 +26,10 @@ export interface WordsProps extends ElementProps {
 export interface PressProps
   extends ElementProps, Pick<AccessibilityProps, "accessibilityActions" | "onAccessibilityAction"> {
   disabled?: boolean;
-  tabIndex?: -1;
-  onPress: (event: GestureResponderEvent) => void;
+  onPress: () => void;
+}
+
+export interface TapAreaProps extends Pick<ElementProps, "className" | "testID"> {
+  /** With how far below the area's top the tap landed. */
+  onTap: (y: number) => void;
 }

@@ -1,7 +1,8 @@
-import type { CSSProperties, MouseEventHandler } from "react";
+import type { CSSProperties } from "react";
 import { StyleSheet } from "react-native";
 
-import type { ElementProps, PressProps, WordsProps } from "./element-props";
+import type { ElementProps, PressProps, TapAreaProps, WordsProps } from "./element-props";
+import { moveAmongChoices } from "./choice-keys";
 
 /**
  * Plain DOM elements. react-native-web and NativeWind wrap each of theirs in two or three components and
@@ -13,7 +14,10 @@ const cssOf = (style: ElementProps["style"]) =>
   (Array.isArray(style) ? StyleSheet.flatten(style) : style) as CSSProperties;
 
 export function Box({ className = "", testID, accessible, style, ...props }: ElementProps) {
-  return <div className={`box ${className}`} data-testid={testID} style={cssOf(style)} {...props} />;
+  const onKeyDown = props.role === "radiogroup" || props.role === "tablist" ? moveAmongChoices : undefined;
+  return (
+    <div className={`box ${className}`} data-testid={testID} style={cssOf(style)} onKeyDown={onKeyDown} {...props} />
+  );
 }
 
 const CLAMPS = { 0: "", 1: "one-line", 2: "line-clamp-2", 3: "line-clamp-3" };
@@ -63,8 +67,19 @@ export function Press({
       className={`box ${className}`}
       data-testid={testID}
       style={cssOf(style)}
-      onClick={onPress as unknown as MouseEventHandler}
+      onClick={onPress}
       {...props}
+    />
+  );
+}
+
+export function TapArea({ className = "", testID, onTap }: TapAreaProps) {
+  return (
+    <div
+      aria-hidden
+      className={`box cursor-pointer ${className}`}
+      data-testid={testID}
+      onClick={(event) => onTap(event.nativeEvent.offsetY)}
     />
   );
 }

@@ -15,7 +15,7 @@ interface PeriodBarProps {
 /** A period's name between "Previous …" and "Next …" arrows. */
 export function PeriodBar({ period, title, onStep, onTitlePress }: PeriodBarProps) {
   const name = (
-    <Text variant="section" aria-live="polite" className="shrink text-center">
+    <Text variant="section" aria-live="polite" maxFontSizeMultiplier={1.4} className="shrink text-center">
       {title}
     </Text>
   );

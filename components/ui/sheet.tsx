@@ -1,12 +1,13 @@
 import { use, useEffect, useState, type ReactNode } from "react";
-import { Animated, Easing, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView } from "react-native";
+import { Animated, Easing, KeyboardAvoidingView, Modal, Platform, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useWidth } from "@/hooks/use-width";
 import { Button, IconButton } from "./button";
 import { confirmDiscard, DialogHost, useIsAsking } from "./dialog";
-import { Box } from "./elements";
+import { Box, TapArea } from "./elements";
 import { SheetsHidden, useLayer } from "./layers";
+import { useLeaveGuard } from "./leave-guard";
 import { Text } from "./text";
 import { ToastHost } from "./toasts";
 
@@ -51,7 +52,7 @@ export function Sheet({ title, onClose, footer, holdsList, children }: SheetProp
     >
       <Box aria-hidden={!isTopmost || isAsking} className="flex-1 bg-scrim/45" style={{ paddingTop: insets.top + 12 }}>
         <KeyboardAvoidingView behavior="padding" className="flex-1 items-center justify-end">
-          <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
+          <TapArea className="absolute inset-0" onTap={() => onClose()} />
           <Animated.View
             style={{ width: "100%", maxWidth: formWidth, flexGrow: grow, flexShrink: 1, transform: [{ translateY }] }}
           >
@@ -88,8 +89,9 @@ interface FormSheetProps extends Omit<SheetProps, "footer"> {
   secondAction?: ReactNode;
 }
 
-/** A sheet with Save under the thumb, which asks before it drops what was typed. */
+/** A sheet with Save under the thumb, which asks before it, or the screen that it is on, drops what was typed. */
 export function FormSheet({ form, onSave, saveLabel = "Save", secondAction, onClose, ...sheet }: FormSheetProps) {
+  useLeaveGuard(form.isDirty);
   async function close() {
     if (!form.isDirty || (await confirmDiscard())) onClose();
   }

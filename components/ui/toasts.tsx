@@ -9,8 +9,8 @@ import { Icon } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
-/** Clear of the tab bar, and of the buttons at the foot of a form. */
-const BOTTOM_OFFSET = 84;
+/** Clear of the tab bar and the + above it, so that a tap on the + never lands on Undo. */
+const BOTTOM_OFFSET = 144;
 
 function Message({ type, text1, isVisible, hide, props }: ToastConfigParams<{ action?: ToastAction }>) {
   // The library only moves a hidden toast off the screen, where screen readers would still find it.
@@ -54,5 +54,8 @@ const CONFIG: ToastConfig = {
 export function ToastHost({ position = "bottom" }: { position?: "top" | "bottom" }) {
   const { top, bottom } = useSafeAreaInsets();
   useEffect(handOverToasts, []);
-  return <Toast config={CONFIG} position={position} topOffset={top + 8} bottomOffset={bottom + BOTTOM_OFFSET} />;
+  // Without a type, the library's own toast waits off the screen, where it widens the page and takes the focus.
+  return (
+    <Toast type="done" config={CONFIG} position={position} topOffset={top + 8} bottomOffset={bottom + BOTTOM_OFFSET} />
+  );
 }

@@ -2,9 +2,7 @@ import { cn } from "@/lib/cn";
 import type { PressProps } from "./element-props";
 import { Press } from "./elements";
 
-export interface TouchableProps extends PressProps {
-  onPress: () => void;
-}
+export type TouchableProps = PressProps;
 
 /** Whatever can be tapped: it has a role, is at least 44 high, and shows that it is pressed. */
 export function Touchable({ role = "button", className, onPress, ...props }: TouchableProps) {

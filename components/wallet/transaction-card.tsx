@@ -22,7 +22,6 @@ export const TransactionCard = memo(function TransactionCard({ transaction, onPr
   const { money, dayAndTime } = useFormats();
   const lines = useCache(({ appointments }) => (appointmentId ? appointments.get(appointmentId)?.items : undefined));
   const { sign, tone, icon } = FLOWS[type];
-  const detail = note ?? (lines && servicesSummary(lines));
 
   return (
     <Card className="mb-2 flex-row items-center gap-3 p-3" onPress={() => onPress(transaction)}>
@@ -32,15 +31,15 @@ export const TransactionCard = memo(function TransactionCard({ transaction, onPr
       <Box className="flex-1">
         <Box className="flex-row justify-between gap-3">
           <Text variant="row" numberOfLines={1} className="flex-1">
-            {category}
+            {lines ? servicesSummary(lines) : category}
           </Text>
           <Text variant="row" tone={tone} figures className="shrink">
             {signed(money, sign * amountMinor)}
           </Text>
         </Box>
-        {detail && (
+        {note && (
           <Text variant="detail" numberOfLines={1}>
-            {detail}
+            {note}
           </Text>
         )}
         <Text variant="detail" tone="muted" figures>
