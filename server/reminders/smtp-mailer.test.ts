@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { aServer } from "../testing/fixtures";
 import { anSmtpServer, smtpReply } from "../testing/smtp";
@@ -96,4 +96,58 @@ test("a 5xx reply ends that email alone, and the log names no client", async () 
   expect(smtp.received.map(({ recipients }) => recipients)).toEqual([["ben@example.com"]]);
   expect(server.logs.join()).toContain('"responseCode":550');
   expect(server.logs.join()).not.toContain("ana@");
+});
+
+describe.each([
+  ["TLS", { secure: true }, "smtps", ""],
+  ["STARTTLS", { secure: false }, "smtp", "requireTLS=true"],
+])("with a login over %s", (_name, options, scheme, query) => {
+  const LOGIN = { username: "jan@garage.example", password: "p@ss/w:rd %#?" };
+  // The test server's certificate is self-signed.
+  const ANY_CERTIFICATE = "tls.rejectUnauthorized=false";
+
+  async function aGuardedServer({ password = LOGIN.password, trust = ANY_CERTIFICATE } = {}) {
+    const logins = [];
+    const smtp = await anSmtpServer({
+      ...options,
+      disabledCommands: [],
+      onAuth({ username, password }, { secure }, done) {
+        logins.push({ username, password, secure });
+        done(password === LOGIN.password ? null : smtpReply(535, "Wrong password"), { user: username });
+      },
+    });
+    const login = [LOGIN.username, password].map(encodeURIComponent).join(":");
+    return { ...smtp, logins, url: `${scheme}://${login}@${new URL(smtp.url).host}?${query}&${trust}` };
+  }
+
+  test("the email arrives, and the password travels encrypted", async () => {
+    const { sendThrough } = await aDueReminder();
+    const smtp = await aGuardedServer();
+    expect((await sendThrough(smtp)).reminderSentAt).toBe(NOW);
+    expect(smtp.received).toHaveLength(1);
+    expect(smtp.logins).toEqual([{ ...LOGIN, secure: true }]);
+  });
+
+  test("a wrong password fails the email, and stays out of the log", async () => {
+    const { server, sendThrough } = await aDueReminder();
+    const smtp = await aGuardedServer({ password: "mistyped" });
+    expect(await sendThrough(smtp)).toMatchObject({ reminderSentAt: null, reminderFailed: true });
+    expect(server.logs).toEqual([expect.stringContaining("EAUTH")]);
+    expect(server.logs[0]).not.toContain("mistyped");
+  });
+
+  test("an untrusted certificate gets no password, the log names the cause, and the email waits", async () => {
+    const { server, sendThrough } = await aDueReminder();
+    const smtp = await aGuardedServer({ trust: "" });
+    expect(await sendThrough(smtp)).toMatchObject({ reminderSentAt: null, reminderFailed: false });
+    expect(smtp.logins).toEqual([]);
+    expect(server.logs).toEqual([expect.stringContaining("certificate")]);
+  });
+});
+
+test("with `requireTLS`, a server that offers no TLS gets nothing", async () => {
+  const { sendThrough } = await aDueReminder();
+  const smtp = await anSmtpServer();
+  expect((await sendThrough({ url: `${smtp.url}?requireTLS=true` })).reminderSentAt).toBeNull();
+  expect(smtp.received).toEqual([]);
 });

@@ -5,7 +5,7 @@ import type { Mailer, Outcome } from "./mailer";
 
 const TIMEOUTS = { dnsTimeout: 15_000, connectionTimeout: 15_000, greetingTimeout: 30_000, socketTimeout: 60_000 };
 
-interface SmtpError {
+interface SmtpError extends Error {
   code?: string;
   command?: string;
   responseCode?: number;
@@ -37,10 +37,11 @@ export const smtpMailer = (url: string, log: Logger): Mailer => ({
       });
       return "sent";
     } catch (error) {
-      // Not the error's message, in which a mail server repeats the client's address.
-      const { code, command, responseCode } = error as SmtpError;
-      const outcome = outcomeOf({ code, responseCode }, messageWentOut);
-      log.warn({ code, command, responseCode, outcome }, "A reminder email failed");
+      const { code, command, responseCode, message } = error as SmtpError;
+      const outcome = outcomeOf(error as SmtpError, messageWentOut);
+      // Only the socket's own message, such as a bad certificate: a mail server's may repeat the client's address.
+      const reason = code === "ESOCKET" ? message : undefined;
+      log.warn({ code, command, responseCode, reason, outcome }, "A reminder email failed");
       return outcome;
     }
   },

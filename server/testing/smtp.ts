@@ -7,9 +7,9 @@ export const smtpReply = (responseCode, text) => Object.assign(new Error(text), 
 
 /**
  * A real SMTP server on loopback. `onRecipient` and `onMessage` may give a refusing reply,
- * or `hangUp()`, or a promise that keeps the client waiting.
+ * or `hangUp()`, or a promise that keeps the client waiting. Other options go to `SMTPServer`.
  */
-export async function anSmtpServer({ onRecipient = undefined, onMessage = undefined } = {}) {
+export async function anSmtpServer({ onRecipient = undefined, onMessage = undefined, ...options } = {}) {
   const received = [];
   const sockets = new Map();
   const hangUp = (session) => () => new Promise(() => sockets.get(session.remotePort).destroy());
@@ -24,6 +24,7 @@ export async function anSmtpServer({ onRecipient = undefined, onMessage = undefi
       received.push({ ...(await simpleParser(stream)), recipients });
       done(await onMessage?.(hangUp(session)));
     },
+    ...options,
   }).on("error", () => {});
 
   const listener = smtp.listen(0, "127.0.0.1").on("connection", (socket) => sockets.set(socket.remotePort, socket));
