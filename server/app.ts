@@ -15,12 +15,11 @@ import { clientImportRoutes } from "./clients/import";
 import { clientRoutes } from "./clients/routes";
 import { WEB_DIR } from "./config/paths";
 import type { Context } from "./context";
-import { answerErrors } from "./http/errors";
+import { answerErrors, noSuchAddress } from "./http/errors";
 import { jsonBody } from "./http/json-body";
 import { limiter } from "./http/rate-limits";
 import { webApp } from "./http/web-app";
 import { packageRoutes } from "./packages/routes";
-import { Refusal } from "./refusal";
 import { unsubscribeRoutes } from "./reminders/routes";
 import { serviceRoutes } from "./services/routes";
 import { timeOffRoutes } from "./time-off/routes";
@@ -76,7 +75,7 @@ export function createApp(context: Context, webDir = WEB_DIR): Express {
   app.use(jsonBody, ...SIGNED_IN_ROUTES.map((routes) => routes(context)));
 
   app.use(() => {
-    throw new Refusal("not_found", "There is nothing at this address.");
+    throw noSuchAddress();
   });
   return app.use(answerErrors(log));
 }

@@ -3,12 +3,15 @@ import type { Logger } from "pino";
 
 import { ERROR_STATUS, type ErrorBody } from "@/core/errors";
 
-import { Refusal } from "../refusal";
+import { invalid, NO_JSON_OBJECT, Refusal } from "../refusal";
+
+export const noSuchAddress = (): Refusal => new Refusal("not_found", "There is nothing at this address.");
 
 /** Express and its body parser mark the errors that the request is to blame for with a status below 500. */
-function refusalFor(error: Error & { status?: number }): Refusal | undefined {
+function refusalFor(error: Error & { status?: number; type?: string }): Refusal | undefined {
   if (error instanceof Refusal) return error;
-  if (error.status === 404) return new Refusal("not_found", "There is nothing at this address.");
+  if (error.type === "entity.parse.failed") return invalid({ "": NO_JSON_OBJECT });
+  if (error.status === 404) return noSuchAddress();
   if (error.status === 413) return new Refusal("too_large", "The request is larger than 1 MB.");
   if (error.status && error.status < 500) return new Refusal("invalid", "The request can't be read.", { fields: {} });
   return undefined;
