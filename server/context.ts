@@ -12,7 +12,7 @@ export interface Context {
   log: Logger;
 }
 
-export type BusinessRow = typeof businesses.$inferSelect;
+export type BusinessRow = typeof businesses.$inferSelect & { ownerId: string };
 
 /** One business at one moment. Every query of its records takes this, and reaches no other business. */
 export interface Shop {

@@ -31,7 +31,7 @@ export function replacePassword(db: Database, accountId: string, passwordHash: s
   db.delete(sessions).where(eq(sessions.accountId, accountId)).run();
 }
 
-/** All that the account holds goes with it, by cascade. */
+/** Its sessions go with it, and its business is left without an owner. */
 export function deleteAccount(db: Database, accountId: string): void {
   db.delete(accounts).where(eq(accounts.id, accountId)).run();
 }

@@ -7,7 +7,8 @@ import type { Context } from "../context";
 import { jsonBody } from "../http/json-body";
 import { addressOf, limiter } from "../http/rate-limits";
 import { parse } from "../refusal";
-import { deleteAccount, deleteSession, emailKey, findAccount } from "./queries";
+import { closeAccount } from "./erasure";
+import { deleteSession, emailKey, findAccount } from "./queries";
 import { sessionOf } from "./sessions";
 import { signIn } from "./sign-in";
 
@@ -44,6 +45,6 @@ export const accountRoutes = ({ db }: Context): Router =>
       response.status(204).end();
     })
     .delete("/account", (_request, response) => {
-      deleteAccount(db, sessionOf(response).accountId);
+      closeAccount(db, sessionOf(response).accountId);
       response.status(204).end();
     });

@@ -13,6 +13,8 @@ const EXPIRES_UNUSED_AFTER = 90 * DAY;
 
 const hashOf = (token: string) => createHash("sha256").update(token).digest("base64url");
 
+const signedOut = () => new Refusal("unauthorized", "Sign in to go on.");
+
 /** Gives the token, of which only the hash is kept. */
 export function startSession(db: Database, accountId: string, now: number): string {
   const token = randomToken(32);
@@ -26,7 +28,7 @@ export const requireSession =
     const [, token] = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? "") ?? [];
     const session = token ? findSession(db, hashOf(token)) : undefined;
     const unusedFor = session ? clock() - Date.parse(session.lastUsedAt) : Infinity;
-    if (!session || unusedFor >= EXPIRES_UNUSED_AFTER) throw new Refusal("unauthorized", "Sign in to go on.");
+    if (!session || unusedFor >= EXPIRES_UNUSED_AFTER) throw signedOut();
 
     try {
       if (unusedFor >= DAY) markSessionUsed(db, session.tokenHash, isoOf(clock()));
@@ -40,3 +42,8 @@ export const requireSession =
 
 /** For handlers behind `requireSession`. */
 export const sessionOf = (response: Response): Session => response.locals.session;
+
+/** The account may have been deleted while the request's body was arriving. */
+export function checkStillSignedIn(db: Database, response: Response): void {
+  if (!findSession(db, sessionOf(response).tokenHash)) throw signedOut();
+}

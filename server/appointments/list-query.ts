@@ -8,7 +8,7 @@ import { appointments, clients, vehicles } from "../database/schema";
 import { appointmentStore, endingAfter } from "./queries";
 
 /**
- * Up to this many clients, it is quicker to read all their appointments and sort them.
+ * Up to this many clients, it is quicker to read each one's appointments until they fall beyond the page.
  * With more, a walk through the diary in order of time fills a page sooner.
  */
 const FEW_CLIENTS = 100;
@@ -41,12 +41,9 @@ export function listAppointments(shop: Shop, { from, to, status, clientId, q = "
     status ? sql`unlikely(${eq(appointments.status, status)})` : undefined,
     matches,
   );
-  if (!clientIds) return appointmentStore.page(shop, page, { where: filter, sortBy: appointments.start, order });
-
-  // A leading plus hides a term from SQLite's planner, which leaves it only the index by client.
-  return appointmentStore.page(shop, page, {
-    where: and(inArray(appointments.clientId, clientIds), filter && sql`+(${filter})`),
-    sortBy: sql`+${appointments.start}`,
-    order,
-  });
+  // A leading plus hides a term from SQLite's planner, and `unlikely` then decides it for the index by client.
+  const where = clientIds
+    ? and(sql`unlikely(${inArray(appointments.clientId, clientIds)})`, filter && sql`+(${filter})`)
+    : filter;
+  return appointmentStore.page(shop, page, { where, sortBy: appointments.start, order });
 }

@@ -1,6 +1,7 @@
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 
-import { aGarage, idsOf } from "../testing/fixtures";
+import { cursorAt } from "../database/cursor";
+import { aGarage, aServer, idsOf } from "../testing/fixtures";
 import { at } from "../testing/times";
 
 const listed = async (garage, query) => idsOf((await garage.get(`/appointments?${new URLSearchParams(query)}`)).items);
@@ -69,4 +70,21 @@ test("a search that matches very many clients gives the same kind of answer as o
 
   for (let count = 0; count < 101; count++) await garage.post("/clients", { name: "AB12 Haulage" });
   expect(await listed(garage, { q: "ab12" })).toEqual([anas.id]);
+});
+
+test.each([
+  {},
+  { order: "desc", status: "scheduled" },
+  { from: at("00:00"), to: at("23:00"), cursor: cursorAt([at("08:00"), ""]) },
+])("a search with %o reads only the histories of the clients that it matches", async (query) => {
+  const server = await aServer();
+  const garage = await server.newGarage();
+  await garage.post("/clients/import", { clients: Array.from({ length: 60 }, (_, n) => ({ name: `Díaz ${n}` })) });
+  const sqlite = server.context.db.$client;
+  const prepare = vi.spyOn(sqlite, "prepare");
+  await listed(garage, { q: "diaz", ...query });
+
+  const [statement] = prepare.mock.lastCall;
+  const [outerStep] = sqlite.prepare(`explain query plan ${statement}`).all(statement.match(/\?/g));
+  expect(outerStep.detail).toContain("appointments_by_client");
 });

@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { eq, getTableColumns, isNotNull, sql } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 
 import type { Business } from "@/core/records";
@@ -13,9 +13,15 @@ import { randomToken } from "../tokens";
 
 const newEpoch = () => randomToken(9);
 
+/** A query that does not start from an account needs this, or it would reach a business that is being erased. */
+export const hasOwner = isNotNull(businesses.ownerId);
+
+/** Typed for queries that find only businesses with an owner. */
+export const businessFields = { ...getTableColumns(businesses), ownerId: sql<string>`${businesses.ownerId}` };
+
 const selectByOwner = prepared((db) =>
   db
-    .select()
+    .select(businessFields)
     .from(businesses)
     .where(eq(businesses.ownerId, given("ownerId"))),
 );
@@ -27,7 +33,7 @@ export const insertBusiness = (db: Database, ownerId: string, input: BusinessInp
   db
     .insert(businesses)
     .values({ ...input, id: randomUUID(), ownerId, createdAt, epoch: newEpoch() })
-    .returning()
+    .returning(businessFields)
     .get();
 
 export function updateBusiness({ db, business }: Shop, change: Partial<BusinessInput>): BusinessRow {
@@ -36,7 +42,7 @@ export function updateBusiness({ db, business }: Shop, change: Partial<BusinessI
     .update(businesses)
     .set({ ...change, revision, profileRevision: revision })
     .where(eq(businesses.id, business.id))
-    .returning()
+    .returning(businessFields)
     .get();
 }
 

@@ -9,7 +9,8 @@ import { writing } from "../database/open";
 import { parse, Refusal } from "../refusal";
 import { serviceStore } from "../services/queries";
 import { transactionStore } from "../transactions/queries";
-import { businessRecord, findBusinessOf, insertBusiness, updateBusiness } from "./queries";
+import { businessRecord, insertBusiness, updateBusiness } from "./queries";
+import { findOwnBusiness } from "./shop";
 
 const businessChangeSchema = businessSchema.partial();
 
@@ -31,7 +32,7 @@ function changeBusiness(shop: Shop, body: unknown): BusinessRow {
 export const businessRoutes = ({ db, settings, clock }: Context): Router =>
   Router()
     .get("/business", (_request, response) => {
-      const business = findBusinessOf(db, sessionOf(response).accountId);
+      const business = findOwnBusiness(db, response);
       if (!business) throw new Refusal("not_found", "The business is not set up yet.");
       response.json(businessRecord(business, settings));
     })
@@ -39,7 +40,7 @@ export const businessRoutes = ({ db, settings, clock }: Context): Router =>
       const { accountId } = sessionOf(response);
       const now = isoOf(clock());
       const saved = writing(db, () => {
-        const business = findBusinessOf(db, accountId);
+        const business = findOwnBusiness(db, response);
         if (business) return changeBusiness({ db, business, now }, request.body);
         return insertBusiness(db, accountId, parse(businessSchema, request.body), now);
       });

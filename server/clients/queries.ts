@@ -1,10 +1,11 @@
-import { eq, getTableColumns } from "drizzle-orm";
+import { and, eq, getTableColumns } from "drizzle-orm";
 
 import type { Client } from "@/core/records";
 import type { ClientInput } from "@/core/schemas/clients";
 import type { PageQuery } from "@/core/schemas/queries";
 import { searchKey } from "@/core/search";
 
+import { hasOwner } from "../business/queries";
 import type { Shop } from "../context";
 import type { Database } from "../database/open";
 import { businesses, clients } from "../database/schema";
@@ -39,7 +40,7 @@ export const findSubscription = (db: Database, token: string) =>
     .select({ businessName: businesses.name, emailOptOut: clients.emailOptOut })
     .from(clients)
     .innerJoin(businesses, eq(businesses.id, clients.businessId))
-    .where(eq(unsubscribeToken, token))
+    .where(and(eq(unsubscribeToken, token), hasOwner))
     .get();
 
 export function setOptOut(db: Database, token: string, emailOptOut: boolean): void {

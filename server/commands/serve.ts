@@ -1,5 +1,6 @@
 import pino from "pino";
 
+import { erasureJob } from "../accounts/erasure";
 import { createApp } from "../app";
 import type { Settings } from "../config/settings";
 import { openOrCreateDatabase } from "../database/open";
@@ -18,10 +19,11 @@ export async function serve(settings: Settings): Promise<void> {
   console.log(`Car Service Scheduler is at ${listener.url}/app/ and keeps its data in ${settings.dataDir}`);
 
   const { mail } = settings;
-  const reminders = mail && reminderJob(context, mail, smtpMailer(mail.smtpUrl, context.log));
-  reminders?.start();
+  const jobs = [erasureJob(context)];
+  if (mail) jobs.push(reminderJob(context, mail, smtpMailer(mail.smtpUrl, context.log)));
+  for (const job of jobs) job.start();
 
   await stopSignal;
-  await Promise.all([listener.close(), reminders?.stop()]);
+  await Promise.all([listener.close(), ...jobs.map((job) => job.stop())]);
   db.$client.close();
 }

@@ -29,6 +29,8 @@ export function openDatabase(file: string) {
     migrate(sqlite);
     switchToWal(sqlite);
     sqlite.pragma("foreign_keys = ON");
+    // Deleted rows would otherwise stay readable in the file's free pages.
+    sqlite.pragma("secure_delete = ON");
     // A statement that fires a trigger keeps a journal of its own, which need not survive a crash.
     sqlite.pragma("temp_store = MEMORY");
     installTriggers(sqlite);

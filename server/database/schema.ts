@@ -22,20 +22,24 @@ export const accounts = sqliteTable("accounts", {
   passwordHash: text().notNull(),
 });
 
-const accountId = () =>
-  text()
-    .notNull()
-    .references(() => accounts.id, { onDelete: "cascade" });
-
 export const sessions = sqliteTable(
   "sessions",
-  { tokenHash: text().primaryKey(), accountId: accountId(), lastUsedAt: text().notNull() },
+  {
+    tokenHash: text().primaryKey(),
+    accountId: text()
+      .notNull()
+      .references(() => accounts.id, { onDelete: "cascade" }),
+    lastUsedAt: text().notNull(),
+  },
   (t) => [index("sessions_by_account").on(t.accountId)],
 );
 
 export const businesses = sqliteTable("businesses", {
   id: text().primaryKey(),
-  ownerId: accountId().unique(),
+  /** Null from the deletion of its account until the business is erased. Nothing else reaches it meanwhile. */
+  ownerId: text()
+    .unique()
+    .references(() => accounts.id, { onDelete: "set null" }),
   name: text().notNull(),
   currency: text().notNull(),
   timeZone: text().notNull(),
@@ -166,7 +170,8 @@ export const appointments = sqliteTable(
     pointsAt(vehicles, t, t.vehicleId),
     index("appointments_by_start").on(t.businessId, t.start, t.end),
     index("appointments_by_status").on(t.businessId, t.status, t.start, t.end),
-    index("appointments_by_client").on(t.businessId, t.clientId, t.start),
+    // In the list's whole order, so that a search stops reading a client's history where the page ends.
+    index("appointments_by_client").on(t.businessId, t.clientId, t.start, t.id),
     index("appointments_by_vehicle").on(t.businessId, t.vehicleId),
     index("appointments_awaiting_reminder").on(t.businessId, t.start).where(awaitsReminder),
   ],

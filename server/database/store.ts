@@ -14,7 +14,7 @@ type OwnedTable = SQLiteTable & Record<"businessId" | "id", SQLiteColumn>;
 
 interface Listing {
   where?: SQL;
-  sortBy: SQLiteColumn | SQL;
+  sortBy: SQLiteColumn;
   order?: "asc" | "desc";
 }
 

@@ -11,7 +11,8 @@ const feedTriggers = FEED_TABLES.flatMap((feedName) =>
       create temp trigger feed_${feedName}_${event} after ${event} on main.${toSnakeCase(feedName)} begin
         update businesses set revision = revision + 1 where id = ${row}.business_id;
         insert into changes (business_id, table_name, id, revision)
-          select id, '${feedName}', ${row}.id, revision from businesses where id = ${row}.business_id
+          select id, '${feedName}', ${row}.id, revision from businesses
+          where id = ${row}.business_id and owner_id is not null
           on conflict do update set revision = excluded.revision;
       end;`,
   ),

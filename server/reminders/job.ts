@@ -4,6 +4,7 @@ import { findBusinessOf } from "../business/queries";
 import type { MailSettings } from "../config/settings";
 import { isoOf, STOP_GRACE_MS, type Context, type Shop } from "../context";
 import { writing } from "../database/open";
+import { jobEvery, type Job } from "../job";
 import { claimReminder, settleClaim } from "./claims";
 import { reminderEmail } from "./email";
 import type { Mailer } from "./mailer";
@@ -12,20 +13,9 @@ import { allDue, type Due } from "./queries";
 /** So that one slow address holds up nobody else. */
 const SENT_AT_ONCE = 4;
 
-export interface ReminderJob {
-  /** Sends what is due now. */
-  run(): Promise<void>;
-  /** Runs now, and then at the interval in the settings. */
-  start(): void;
-  /** Claims no more, and resolves when the emails on their way are settled. */
-  stop(): Promise<void>;
-}
-
-export function reminderJob({ db, settings, clock, log }: Context, mail: MailSettings, mailer: Mailer): ReminderJob {
+/** Sends the emails that are due. After a stop it claims no more, and waits for those on their way. */
+export function reminderJob({ db, settings, clock, log }: Context, mail: MailSettings, mailer: Mailer): Job {
   const cutOff = new AbortController();
-  let stopped = false;
-  let timer: NodeJS.Timeout | undefined;
-  let running: Promise<void> | undefined;
 
   const logFailure = (error: Error) => log.error({ stack: error.stack }, "The reminder job failed");
 
@@ -46,11 +36,11 @@ export function reminderJob({ db, settings, clock, log }: Context, mail: MailSet
     writeShopOf(ownerId, (shop) => settleClaim(shop, appointmentId, outcome));
   }
 
-  async function run() {
+  async function remindAll(stopping: AbortSignal) {
     const queue = allDue(db, isoOf(clock())).values();
     async function sender() {
       for (const due of queue) {
-        if (stopped) return;
+        if (stopping.aborted) return;
         await remind(due).catch(logFailure);
         await nextTurn(); // Lets requests in, even when nothing was sent.
       }
@@ -58,23 +48,12 @@ export function reminderJob({ db, settings, clock, log }: Context, mail: MailSet
     await Promise.all(Array.from({ length: SENT_AT_ONCE }, sender));
   }
 
-  function tick() {
-    running ??= run()
-      .catch(logFailure)
-      .then(() => (running = undefined));
-  }
-
+  const job = jobEvery(settings.reminderIntervalSec * 1000, remindAll, logFailure);
   return {
-    run,
-    start() {
-      tick();
-      timer = setInterval(tick, settings.reminderIntervalSec * 1000);
-    },
+    ...job,
     async stop() {
-      stopped = true;
-      clearInterval(timer);
       const deadline = setTimeout(() => cutOff.abort(), STOP_GRACE_MS);
-      await running;
+      await job.stop();
       clearTimeout(deadline);
     },
   };

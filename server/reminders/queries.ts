@@ -1,5 +1,6 @@
 import { and, eq, getTableColumns, gt, isNotNull, lte, not, sql, type SQL } from "drizzle-orm";
 
+import { businessFields, hasOwner } from "../business/queries";
 import type { Shop } from "../context";
 import type { Database } from "../database/open";
 import { given, prepared } from "../database/prepared";
@@ -15,7 +16,7 @@ const selectDueWhere = (where?: SQL) =>
   prepared((db) =>
     db
       .select({
-        ownerId: businesses.ownerId,
+        ownerId: businessFields.ownerId,
         appointmentId: appointments.id,
         clientId: clients.id,
         clientName: clients.name,
@@ -28,6 +29,7 @@ const selectDueWhere = (where?: SQL) =>
       .where(
         and(
           where,
+          hasOwner,
           eq(appointments.businessId, businesses.id),
           awaitsReminder,
           gt(appointments.start, given("now")),
