@@ -59,9 +59,12 @@ export const duration = wholeNumber(LIMITS.minDurationMin, LIMITS.maxDurationMin
 
 const INSTANT_RULE = "Use an ISO 8601 time with an offset, such as 2030-07-01T09:00:00Z.";
 
+/** Instants are compared as text, in which the year 10000 would come first. */
+const LAST_INSTANT = Date.UTC(9999, 11, 31);
+
 export const instantOfAnyYear = z
   .union([z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })], INSTANT_RULE)
-  .transform((value) => new Date(value).toISOString());
+  .transform((value) => new Date(Math.min(Date.parse(value), LAST_INSTANT)).toISOString());
 
 export const instant = instantOfAnyYear.refine(isAllowedYear, YEAR_RULE);
 

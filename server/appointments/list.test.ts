@@ -15,6 +15,12 @@ test("a range gives what overlaps it, also from an earlier day", async () => {
   expect(await listed(garage, { from: at("00:00"), to: at("00:00", 3) })).toEqual([overMidnight.id, inside.id]);
 });
 
+test("a range may reach to the first and the last year, in any zone", async () => {
+  const garage = await aGarage();
+  const { id } = await garage.book(at("08:00"));
+  expect(await listed(garage, { from: "0000-01-01T00:00:00+05:00", to: "9999-12-31T23:59:59-05:00" })).toEqual([id]);
+});
+
 test("status, client and order narrow and turn the list", async () => {
   const garage = await aGarage();
   const ben = await garage.post("/clients", { name: "Ben" });
