@@ -9,7 +9,8 @@ import { TabHeader } from "@/components/ui/headers";
 import { ListEnd } from "@/components/ui/list-end";
 import { Notice } from "@/components/ui/notice";
 import { PeriodBar } from "@/components/ui/period-bar";
-import { Screen, useContentStyle } from "@/components/ui/screen";
+import { Screen } from "@/components/ui/screen";
+import { useScrollProps } from "@/components/ui/scroll-props";
 import { Segmented } from "@/components/ui/segmented";
 import { BalanceCard, PeriodSummary } from "@/components/wallet/summary";
 import { TransactionCard } from "@/components/wallet/transaction-card";
@@ -57,7 +58,7 @@ export function WalletTab() {
         data={items}
         renderItem={({ item }) => <TransactionCard transaction={item} onPress={edit} />}
         windowSize={5}
-        contentContainerStyle={useContentStyle()}
+        {...useScrollProps()}
         ListHeaderComponent={header}
         ListEmptyComponent={
           paging.remainder === "none" ? (

@@ -12,7 +12,7 @@ import { ServiceChoice } from "@/components/catalogue/service-choice";
 import { Overline } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { List } from "@/components/ui/list";
-import { useContentStyle } from "@/components/ui/screen";
+import { useScrollProps } from "@/components/ui/scroll-props";
 import { countOf, withPackage } from "@/core/lines";
 import type { Package, Service } from "@/core/records";
 import { matcherFor } from "@/core/search";
@@ -90,7 +90,7 @@ export const ChoiceList = memo(function ChoiceList({ search, filter, edit, onCou
   return (
     <List
       key={filter}
-      contentStyle={useContentStyle()}
+      {...useScrollProps()}
       rows={groups.flatMap(({ key, title, rows }) => [
         <Overline key={key} className="pt-1">
           {title}

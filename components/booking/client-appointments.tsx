@@ -5,7 +5,7 @@ import { useClientHistory } from "@/components/clients/use-client-history";
 import { Overline } from "@/components/ui/card";
 import { Box } from "@/components/ui/elements";
 import { ListEnd } from "@/components/ui/list-end";
-import { useContentStyle } from "@/components/ui/screen";
+import { useScrollProps } from "@/components/ui/scroll-props";
 import { Text } from "@/components/ui/text";
 import type { HistoryGroup } from "@/core/client-history";
 import { AppointmentCard } from "./appointment-card";
@@ -30,7 +30,7 @@ export function ClientAppointments({ clientId, header }: { clientId: string; hea
       sections={sections}
       stickySectionHeadersEnabled={false}
       initialNumToRender={16}
-      contentContainerStyle={useContentStyle()}
+      {...useScrollProps()}
       ListHeaderComponent={header}
       renderSectionHeader={({ section }) => <Overline className="pb-2 pt-4">{section.title}</Overline>}
       renderItem={({ item }) => (

@@ -10,7 +10,8 @@ import { Chips } from "@/components/ui/chips";
 import { Box } from "@/components/ui/elements";
 import { EmptyState } from "@/components/ui/empty-state";
 import { List } from "@/components/ui/list";
-import { ScrollBody, useContentStyle } from "@/components/ui/screen";
+import { ScrollBody } from "@/components/ui/screen";
+import { useScrollProps } from "@/components/ui/scroll-props";
 import { Text } from "@/components/ui/text";
 import { vehicleWithPlate } from "@/core/names";
 import type { Client, Vehicle } from "@/core/records";
@@ -75,7 +76,7 @@ function ClientSearch({ onPick }: { onPick: (client: Client, vehicleId: string |
         onAdd={() => setAdding(true)}
       />
       <List
-        contentStyle={useContentStyle()}
+        {...useScrollProps()}
         rows={[
           ...(recent.length > 0 ? [<Overline key="recent">Recent</Overline>, ...recent.map(card)] : []),
           ...(recent.length > 0 && others.length > 0

@@ -8,7 +8,7 @@ import { Box } from "@/components/ui/elements";
 import { EmptyState, Loading } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
 import { Notice } from "@/components/ui/notice";
-import { useContentStyle } from "@/components/ui/screen";
+import { useScrollProps } from "@/components/ui/scroll-props";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { Day } from "@/core/dates";
@@ -104,9 +104,8 @@ export function AppointmentList({ filter, onClearFilter }: { filter: ListFilter;
       initialNumToRender={7}
       windowSize={7}
       onEndReached={showMore}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={[useContentStyle(), { gap: 8 }]}
+      {...useScrollProps(8)}
       ListHeaderComponent={
         skipsUpcoming || (hasUpcoming && mayHaveEarlier) ? (
           <Shortcut

@@ -1,6 +1,6 @@
 import { EmptyState } from "@/components/ui/empty-state";
 import { List } from "@/components/ui/list";
-import { useContentStyle } from "@/components/ui/screen";
+import { useScrollProps } from "@/components/ui/scroll-props";
 import type { Package } from "@/core/records";
 import { matcherFor } from "@/core/search";
 import { useCache } from "@/lib/cache/store";
@@ -23,7 +23,7 @@ export function PackageList({ search, onEdit }: PackageListProps) {
         .map((bundle) => (
           <PackageCard key={bundle.id} bundle={bundle} onPress={() => onEdit(bundle)} />
         ))}
-      contentStyle={useContentStyle()}
+      {...useScrollProps()}
       empty={
         <EmptyState
           icon="inventory-2"

@@ -7,7 +7,7 @@ import { Box } from "@/components/ui/elements";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Icon } from "@/components/ui/icon";
 import { List } from "@/components/ui/list";
-import { useContentStyle } from "@/components/ui/screen";
+import { useScrollProps } from "@/components/ui/scroll-props";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { Service } from "@/core/records";
@@ -64,7 +64,7 @@ export function ServiceList({ search, onEdit, onAdd }: ServiceListProps) {
   return (
     <List
       rows={rows}
-      contentStyle={useContentStyle()}
+      {...useScrollProps()}
       empty={
         <EmptyState
           icon={isSearching ? "search-off" : "build"}

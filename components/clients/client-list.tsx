@@ -3,7 +3,8 @@ import { FlatList } from "react-native";
 
 import { Box } from "@/components/ui/elements";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Bar, useContentStyle } from "@/components/ui/screen";
+import { Bar } from "@/components/ui/screen";
+import { useScrollProps } from "@/components/ui/scroll-props";
 import { SearchField } from "@/components/ui/text-field";
 import type { Client } from "@/core/records";
 import { ClientCard } from "./client-card";
@@ -48,8 +49,7 @@ const FoundClients = memo(function FoundClients({ search, onOpen, onAdd }: Clien
       renderItem={renderItem}
       initialNumToRender={8}
       windowSize={3}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={useContentStyle()}
+      {...useScrollProps()}
       ListEmptyComponent={
         <EmptyState
           icon="search-off"

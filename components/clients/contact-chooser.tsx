@@ -5,7 +5,8 @@ import { Button } from "@/components/ui/button";
 import { Box } from "@/components/ui/elements";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Progress } from "@/components/ui/progress";
-import { Bar, ScrollBody, useContentStyle } from "@/components/ui/screen";
+import { Bar, ScrollBody } from "@/components/ui/screen";
+import { useScrollProps } from "@/components/ui/scroll-props";
 import { Text } from "@/components/ui/text";
 import { SearchField } from "@/components/ui/text-field";
 import { newcomersAmong } from "@/core/contacts";
@@ -44,7 +45,7 @@ export function ContactChooser({ contacts, notice, onImported }: ContactChooserP
   const [chosenIds, setChosenIds] = useState<ReadonlySet<string>>(new Set());
   const [progress, setProgress] = useState({ done: 0, total: 0 });
   const { run, isBusy } = useAction();
-  const contentStyle = useContentStyle();
+  const scrollProps = useScrollProps();
 
   const matches = matcherFor(search);
   const listed = newcomers.filter(({ client }) => matches(keyOf(client)));
@@ -98,8 +99,7 @@ export function ContactChooser({ contacts, notice, onImported }: ContactChooserP
           <ContactRow newcomer={item} isChosen={chosenIds.has(item.contact.id)} onToggle={toggle} />
         )}
         windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={contentStyle}
+        {...scrollProps}
         ListHeaderComponent={notice ? <Box className="pb-2">{notice}</Box> : null}
         ListEmptyComponent={
           <EmptyState icon="search-off" title="No contact found" hint="Try another name or number." />

@@ -1,19 +1,19 @@
 import type { ReactElement } from "react";
-import { FlatList, type ViewStyle } from "react-native";
+import { FlatList } from "react-native";
 
 import { Box } from "./elements";
+import type { ScrollProps } from "./scroll-props";
 
-interface ListProps {
+interface ListProps extends ScrollProps {
   /** Each with a key. Only those in view are rendered. */
   rows: readonly ReactElement[];
   empty?: ReactElement;
-  contentStyle?: ViewStyle;
 }
 
 const renderRow = ({ item }: { item: ReactElement }) => <Box className="pb-2">{item}</Box>;
 
 /** A long list of mixed rows: headings, cards, buttons. */
-export function List({ rows, empty, contentStyle }: ListProps) {
+export function List({ rows, empty, ...scroll }: ListProps) {
   return (
     <FlatList
       data={rows}
@@ -22,7 +22,7 @@ export function List({ rows, empty, contentStyle }: ListProps) {
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       ListEmptyComponent={empty}
-      contentContainerStyle={contentStyle}
+      {...scroll}
     />
   );
 }

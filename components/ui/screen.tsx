@@ -1,12 +1,13 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { memo, type ReactNode, type Ref } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, type ViewStyle } from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useWidth } from "@/hooks/use-width";
 import { Box } from "./elements";
 import { OfflineBanner } from "./offline-banner";
 import { usePalette } from "./palette";
+import { useScrollProps } from "./scroll-props";
 
 const Backdrop = memo(function Backdrop() {
   const { page, tint } = usePalette();
@@ -52,15 +53,10 @@ export function Screen({ kind, children }: ScreenProps) {
   );
 }
 
-/** The style of a list's or scroll view's content: inside the gutters, and at least as high as the screen. */
-export function useContentStyle(): ViewStyle {
-  return { flexGrow: 1, paddingHorizontal: useWidth().gutter, paddingTop: 4, paddingBottom: 24 };
-}
-
 /** A screen's scrolling column of cards. */
 export function ScrollBody({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
   return (
-    <ScrollView ref={ref} keyboardShouldPersistTaps="handled" contentContainerStyle={useContentStyle()}>
+    <ScrollView ref={ref} {...useScrollProps()}>
       <Box className="grow gap-3">{children}</Box>
     </ScrollView>
   );
