@@ -53,11 +53,7 @@ export function SearchField({ label, placeholder = label, value, onChange, autoF
         autoFocus={autoFocus}
         value={value}
         onChangeText={onChange}
-        className={cn(
-          "min-h-11 rounded-xl border border-line bg-card py-2 pl-10",
-          value ? "pr-11" : "pr-2",
-          INPUT_TEXT,
-        )}
+        className={`min-h-11 rounded-xl border border-line bg-card py-2 pl-10 ${value ? "pr-11" : "pr-2"} ${INPUT_TEXT}`}
       />
       <Box className="pointer-events-none absolute left-3">
         <Icon name="search" tone="muted" />
