@@ -25,6 +25,8 @@ export const appointmentSchema = z.object({
 });
 
 export const appointmentChangeSchema = appointmentSchema.partial().extend({
+  /** Null only where the client has been deleted. */
+  clientId: appointmentSchema.shape.clientId.nullish(),
   version: wholeNumber(0, Number.MAX_SAFE_INTEGER, "Send the version that this change was made to."),
   status: status.optional(),
 });

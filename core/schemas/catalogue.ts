@@ -15,6 +15,11 @@ export const serviceSchema = z.object({
   active: flag.optional(),
 });
 
+export const serviceChangeSchema = serviceSchema.partial().extend({
+  /** Null only where the category has been deleted. */
+  categoryId: serviceSchema.shape.categoryId.nullish(),
+});
+
 export const packageSchema = z.object({
   name: requiredText("Enter the package's name."),
   /** May repeat a service. */

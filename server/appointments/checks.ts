@@ -1,7 +1,7 @@
 import { claimsNewTime, findClash } from "@/core/clashes";
 import { busyRecords } from "@/core/load";
 import type { Appointment } from "@/core/records";
-import type { AppointmentInput } from "@/core/schemas/appointments";
+import type { AppointmentChange } from "@/core/schemas/appointments";
 import { spanOfJob } from "@/core/spans";
 import { canBecome, STATUS_NAMES } from "@/core/statuses";
 
@@ -15,8 +15,9 @@ import { keptLines } from "./lines";
 import { scheduledDuring } from "./queries";
 
 /** What an appointment already holds may stay, though its service or vehicle has been deactivated since. */
-export function checkReferences(shop: Shop, fields: Partial<AppointmentInput>, stored?: Appointment): void {
+export function checkReferences(shop: Shop, fields: Partial<AppointmentChange>, stored?: Appointment): void {
   const { clientId, vehicleId, items } = { ...stored, ...fields };
+  if (!clientId && stored?.clientId) throw invalid({ clientId: "Choose a client." });
   const client = clientId ? clientStore.find(shop, clientId) : undefined;
   const vehicle = vehicleId ? vehicleStore.find(shop, vehicleId) : undefined;
 

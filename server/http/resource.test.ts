@@ -65,3 +65,23 @@ test("text is trimmed and otherwise kept, and what is absent or blank is null", 
   await garage.put(`/services/${garage.oil.id}`, { name });
   expect((await garage.book(at("08:00"))).items[0].nameSnapshot).toBe(name);
 });
+
+describe.each([
+  ["/appointments", "clientId", { note: "Edited" }],
+  ["/services", "categoryId", { name: "Edited" }],
+])("%s", (path, field, edit) => {
+  test(`${field} can't be emptied, but a record that a deletion left without it is taken back whole`, async () => {
+    const garage = await aGarage();
+    const job = await garage.book(at("04:00", 1));
+    const address = `${path}/${path === "/services" ? garage.oil.id : job.id}`;
+    const putWhole = async (change) => garage.send("PUT", address, { ...(await garage.get(address)), ...change });
+    expect(await putWhole({ [field]: null })).toMatchObject(
+      refusal(400, "invalid", { fields: { [field]: expect.stringMatching(/^Choose a/) } }),
+    );
+
+    await garage.delete(`/clients/${garage.client.id}`);
+    for (const { id } of (await garage.get("/services")).items) await garage.delete(`/services/${id}`);
+    await garage.delete(`/categories/${garage.category.id}`);
+    expect(await putWhole(edit)).toMatchObject({ status: 200, body: { ...edit, [field]: null } });
+  });
+});

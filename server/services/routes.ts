@@ -1,4 +1,4 @@
-import { serviceSchema } from "@/core/schemas/catalogue";
+import { serviceChangeSchema, serviceSchema } from "@/core/schemas/catalogue";
 import { pageQuery } from "@/core/schemas/queries";
 
 import { categoryStore } from "../categories/queries";
@@ -10,12 +10,13 @@ import { isServiceBooked, listServices, serviceStore } from "./queries";
 export const serviceRoutes = resourceRoutes({
   path: "/services",
   store: serviceStore,
-  schemas: { input: serviceSchema, change: serviceSchema.partial(), query: pageQuery },
+  schemas: { input: serviceSchema, change: serviceChangeSchema, query: pageQuery },
   list: listServices,
 
-  check(shop, { categoryId, active }, stored) {
+  check(shop, fields, stored) {
+    const { categoryId, active } = { ...stored, ...fields };
     if (categoryId) categoryStore.get(shop, categoryId);
-    else if (active && !stored?.categoryId) throw invalid({ categoryId: "Choose a category." });
+    else if (active || stored?.categoryId) throw invalid({ categoryId: "Choose a category." });
   },
 
   create: (shop, id, input) => serviceStore.insert(shop, { id, active: true, ...input }),
