@@ -177,18 +177,21 @@ describe("a tap", () => {
     await see("No-show");
   });
 
-  test("opens it in front of an open sheet, which is there again afterwards", async () => {
+  test.each([
+    ["an open sheet", "Clients", ["New client"]],
+    ["a sheet over a sheet", "Services", ["Categories", "New category"]],
+  ])("opens it in front of %s, which is there again afterwards", async (_case, tab, buttons) => {
     const { job } = await openWithJob();
-    await openTab("Clients");
-    await press("New client");
-    await type("Name", "Ben Okafor");
+    await openTab(tab);
+    for (const button of buttons) await press(button);
+    await type("Name", "Typed so far");
     notificationCentre.deliver(job.id);
     await act(async () => notificationCentre.tap(job.id));
     await see("No-show");
     expect(screen.queryByLabelText("Name", { includeHiddenElements: true })).toBeNull();
 
     await press("Close");
-    expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Ben Okafor");
+    expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Typed so far");
   });
 
   test("opens it from a cold start too, and only once", async () => {

@@ -178,13 +178,18 @@ test("a slow save leaves the screen that is open by then", async () => {
   expect(await page.getByRole("heading", { name: "Settings" }).count()).toBe(1);
 });
 
-test("a refused token leads to sign-in, and the draft is still there afterwards", async () => {
-  const { shop, page } = await completeDraft();
+/** Ends the page's token, taps Save and signs in again. */
+async function saveWithRefusedToken(shop, page) {
   const token = await page.evaluate(() => localStorage.getItem("token"));
   await fetch(`${shop.serverUrl}/auth/signout`, { method: "POST", headers: { authorization: `Bearer ${token}` } });
   await press(page, "Save");
   await see(page, "You were signed out.");
   await signIn(page, shop.email);
+}
+
+test("a refused token leads to sign-in, and the draft is still there afterwards", async () => {
+  const { shop, page } = await completeDraft();
+  await saveWithRefusedToken(shop, page);
   await expectTotals(page, "30 min · €40.00");
   await saveBooking(page);
   expect(await shop.list("/appointments")).toHaveLength(1);
@@ -200,4 +205,27 @@ test("the browser's Back asks before it drops what was typed into a sheet", asyn
   await page.goBack();
   await press(page, "Keep editing");
   expect(await field(page, "Note").inputValue()).toBe("Prefers mornings");
+});
+
+test("sheets over sheets come back in their order, with what was typed", async () => {
+  const shop = await app.shop();
+  await stock(shop);
+  const page = await app.open(shop);
+  await openTab(page, "Services");
+  await press(page, "Categories");
+  await press(page, "Edit Maintenance, 2 services");
+  await field(page, "Name").fill("Servicing");
+  await press(page, "Delete");
+  await field(page, "Move to").fill("Tyres");
+
+  await page.goBack();
+  await page.getByRole("heading", { name: "Calendar" }).waitFor();
+  await page.goForward();
+  expect(await field(page, "Move to").inputValue()).toBe("Tyres");
+  await page.keyboard.press("Escape");
+  await press(page, "Discard");
+  await saveWithRefusedToken(shop, page);
+  expect(await field(page, "Name").inputValue()).toBe("Servicing");
+  await press(page, "Save");
+  await page.getByRole("button", { name: "Edit Servicing, 2 services" }).waitFor();
 });

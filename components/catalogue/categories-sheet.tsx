@@ -1,22 +1,20 @@
-import { useState } from "react";
-
 import { Badge } from "@/components/ui/badge";
 import { Button, IconButton } from "@/components/ui/button";
 import { Box } from "@/components/ui/elements";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import type { Category } from "@/core/records";
 import { counted } from "@/core/text";
 import { useAction } from "@/hooks/use-action";
 import { updateRecord } from "@/lib/api/writes";
 import { useCache } from "@/lib/cache/store";
 import { CategorySheet } from "./category-sheet";
 import { selectSections } from "./sections";
+import { useCategoryEditor } from "./use-category-editor";
 
 export function CategoriesSheet({ onClose }: { onClose: () => void }) {
   const sections = useCache(selectSections);
-  const [editing, setEditing] = useState<{ category?: Category }>();
+  const { open, editor } = useCategoryEditor();
   const { run } = useAction();
 
   async function move(from: number, to: number) {
@@ -30,7 +28,7 @@ export function CategoriesSheet({ onClose }: { onClose: () => void }) {
     <Sheet
       title="Categories"
       onClose={onClose}
-      footer={<Button label="New category" icon="add" onPress={() => setEditing({})} />}
+      footer={<Button label="New category" icon="add" onPress={() => open()} />}
     >
       <Text tone="muted">
         {sections.length > 0
@@ -43,7 +41,7 @@ export function CategoriesSheet({ onClose }: { onClose: () => void }) {
             <Touchable
               aria-label={`Edit ${category.name}, ${counted(services.length, "service")}`}
               className="flex-1 flex-row items-center gap-2"
-              onPress={() => setEditing({ category })}
+              onPress={() => open(category)}
             >
               <Text variant="row" className="shrink">
                 {category.name}
@@ -67,7 +65,7 @@ export function CategoriesSheet({ onClose }: { onClose: () => void }) {
           </Box>
         ))}
       </Box>
-      {editing && <CategorySheet category={editing.category} onClose={() => setEditing(undefined)} />}
+      {editor && <CategorySheet editor={editor} />}
     </Sheet>
   );
 }

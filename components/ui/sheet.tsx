@@ -30,15 +30,20 @@ function useSlideIn() {
   return offset;
 }
 
-/** Open while it is mounted. A sheet over a sheet must be its child, or iOS will not show it. */
+/**
+ * Open while it is mounted. A sheet over a sheet must be its child, or iOS will not show it.
+ * A hidden sheet unmounts its children, so what is typed must be held outside it.
+ */
 export function Sheet({ title, onClose, footer, holdsList, children }: SheetProps) {
   const isShown = !use(SheetsHidden);
-  const isTopmost = useLayer(isShown);
+  const { isCounted, isTopmost } = useLayer(isShown);
   const isAsking = useIsAsking();
   const insets = useSafeAreaInsets();
   const { formWidth } = useWidth();
   const translateY = useSlideIn();
   const grow = holdsList ? 1 : 0;
+  // A sheet inside that was shown in the same render would come up first, and so lie beneath this one.
+  const content = <SheetsHidden value={!isShown || !isCounted}>{children}</SheetsHidden>;
 
   return (
     <Modal
@@ -64,10 +69,10 @@ export function Sheet({ title, onClose, footer, holdsList, children }: SheetProp
                 <IconButton icon="close" label="Close" onPress={onClose} />
               </Box>
               {holdsList ? (
-                <Box className="flex-1 gap-3 px-gutter pt-1">{children}</Box>
+                <Box className="flex-1 gap-3 px-gutter pt-1">{content}</Box>
               ) : (
                 <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3.5 px-gutter pb-4 pt-1">
-                  {children}
+                  {content}
                 </ScrollView>
               )}
               {footer && <Box className="gap-2 border-t border-line px-gutter py-3">{footer}</Box>}
