@@ -103,3 +103,26 @@ test("a restored database replaces the copy, even once it has had more writes th
   await seeNo(page, "Lost Client");
   await expect.poll(() => storedText(page)).not.toContain("Lost Client");
 });
+
+test("a deletion shows though the connection is lost just after it", async () => {
+  const { shop, page } = await openWithJob();
+  const tip = { type: "income", amountMinor: 500, category: "Tip", date: at(MONDAY, "06:00") };
+  await shop.call("POST", "/transactions", tip);
+  await openTab(page, "Wallet");
+  await press(page, /^Tip/);
+  await page.route("**/changes*", (route) => route.abort());
+  await press(page, "Delete");
+  await press(page, "Delete");
+  await see(page, "may be out of date");
+
+  await openTab(page, "Clients");
+  await press(page, /Ana Díaz/);
+  await press(page, "Delete client");
+  await press(page, "Delete");
+  await see(page, "No clients yet");
+
+  await page.unrouteAll();
+  await page.clock.fastForward(31_000);
+  await openTab(page, "Appointments");
+  await see(page, "No appointments yet");
+});

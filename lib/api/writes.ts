@@ -9,7 +9,7 @@ import type { CategoryInput, PackageInput, ServiceInput } from "@/core/schemas/c
 import type { ClientInput, VehicleInput } from "@/core/schemas/clients";
 import type { TransactionInput } from "@/core/schemas/transactions";
 import { withRecords } from "../cache/apply";
-import { useCache } from "../cache/store";
+import { useCache, type Cache } from "../cache/store";
 import { refresh } from "../cache/sync";
 import { OFFLINE, useConnection } from "../connection";
 import { memoEach } from "../memo";
@@ -61,17 +61,21 @@ const TABLES = {
   transactions: undefined,
 } satisfies Record<Resource, FeedTable | undefined>;
 
-/** Where the connection is lost between a save and its refresh, the record must not look lost, nor its time free. */
+/** Where the connection is lost between a write and its refresh, the write must not look undone. */
+function showIfCutOff(before: Cache, resource: Resource, saved: { id: string }[], deleted: string[]): void {
+  const table = TABLES[resource];
+  // An unmoved cursor means that the feed has brought nothing newer, and will bring this write again.
+  useCache.setState((cache) =>
+    useConnection.getState().isOffline && cache.cursor === before.cursor && cache.business === before.business
+      ? { currentAnswers: {}, ...(table && { [table]: withRecords<{ id: string }>(cache[table], saved, deleted) }) }
+      : cache,
+  );
+}
+
 async function writeRecord<Name extends Resource>(resource: Name, config: AxiosRequestConfig): Promise<Stored<Name>> {
   const before = useCache.getState();
   const saved = await write<Stored<Name>>(config);
-  const table = TABLES[resource];
-  // An unmoved cursor means that the feed has brought nothing newer, and will bring this record again.
-  useCache.setState((cache) =>
-    useConnection.getState().isOffline && cache.cursor === before.cursor && cache.business === before.business
-      ? { currentAnswers: {}, ...(table && { [table]: withRecords<{ id: string }>(cache[table], [saved]) }) }
-      : cache,
-  );
+  showIfCutOff(before, resource, [saved], []);
   return saved;
 }
 
@@ -121,8 +125,10 @@ export function saveRecord<Name extends Exclude<Resource, "appointments">>(
 }
 
 export async function deleteRecord(resource: Resource, id: string): Promise<void> {
+  const before = useCache.getState();
   await write({ method: "DELETE", url: `/${resource}/${id}` }).catch((error: unknown) => {
     // Gone already is what was wanted.
     if (!failedWith(error, "not_found")) throw error;
   });
+  showIfCutOff(before, resource, [], [id]);
 }
