@@ -52,6 +52,9 @@ test("it opens at today, goes on to earlier days, and has a shortcut to them and
   await press(page, /Show earlier/);
   await search(page, "lukasz");
   await expectHeadings(page, ["Today, Mon 1 Jul"]);
+  await search(page, "");
+  await see(page, "Ana Díaz");
+  await see(page, "Today, Mon 1 Jul");
 });
 
 test("the status filter and the search reach over all history", async () => {

@@ -80,6 +80,7 @@ export function AppointmentList({ filter, onClearFilter }: { filter: ListFilter;
   // A new search starts from today again, or it would miss what is booked.
   const [skippedIn, setSkippedIn] = useState<string>();
   const skipsUpcoming = skippedIn === filter.search;
+  if (skippedIn !== undefined && !skipsUpcoming) setSkippedIn(undefined);
   const { key, rows, hasUpcoming, mayHaveEarlier, overdue, ending, showMore } = useListing(filter, skipsUpcoming);
 
   const nothing = skipsUpcoming ? (
