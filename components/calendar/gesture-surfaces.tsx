@@ -41,6 +41,7 @@ const LAYER = StyleSheet.create({ seeThrough: { position: "absolute", inset: 0, 
 /**
  * A layer over the grid that takes only the touches on its children. On a phone a hold cancels the scroll and the tap
  * beneath it, so one on free time must never begin. Of a drag and a swipe, the first to start shuts the other out.
+ * On Android, gesture-handler counts a child as touched only if it has a background.
  */
 export function DragSurface({ drags, children }: { drags: PanGesture[]; children: ReactNode }) {
   return (
