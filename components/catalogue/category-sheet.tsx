@@ -9,7 +9,7 @@ import { CategoryField } from "./category-field";
 import type { CategoryEditor } from "./use-category-editor";
 
 export function CategorySheet({ editor }: { editor: CategoryEditor }) {
-  const { category, services, nameForm, save } = editor;
+  const { category, services, form, save, move } = editor;
 
   const deleteButton = ({ name }: Category) =>
     services.length > 0 ? (
@@ -21,31 +21,26 @@ export function CategorySheet({ editor }: { editor: CategoryEditor }) {
   return (
     <FormSheet
       title={category ? "Edit category" : "New category"}
-      form={nameForm}
+      form={form}
       onSave={save}
       onClose={editor.close}
       secondAction={category && deleteButton(category)}
     >
-      <TextField label="Name" autoFocus={!category} onSubmitEditing={save} {...nameForm.field("name")} />
-      {category && editor.isMoving && <MoveAndDeleteSheet category={category} editor={editor} />}
-    </FormSheet>
-  );
-}
-
-function MoveAndDeleteSheet({ category, editor }: { category: Category; editor: CategoryEditor }) {
-  const { services, moveForm } = editor;
-  return (
-    <FormSheet
-      title={`Delete ${category.name}?`}
-      form={moveForm}
-      saveLabel="Move and delete"
-      onSave={editor.moveAndRemove}
-      onClose={editor.stopMoving}
-    >
-      <Text tone="muted">
-        It holds {counted(services.length, "service")}, which must move to another category first.
-      </Text>
-      <CategoryField label="Move to" except={category} {...moveForm.field("name")} />
+      <TextField label="Name" autoFocus={!category} onSubmitEditing={save} {...form.field("name")} />
+      {category && move && (
+        <FormSheet
+          title={`Delete ${category.name}?`}
+          form={move.form}
+          saveLabel="Move and delete"
+          onSave={move.save}
+          onClose={move.close}
+        >
+          <Text tone="muted">
+            It holds {counted(services.length, "service")}, which must move to another category first.
+          </Text>
+          <CategoryField label="Move to" except={category} {...move.form.field("name")} />
+        </FormSheet>
+      )}
     </FormSheet>
   );
 }

@@ -15,9 +15,8 @@ const categoryName = categorySchema.shape.name;
 interface Editing {
   id: string;
   opened: Category | undefined;
-  /** The id for a new category that takes over its services. */
-  spareId: string;
-  isMoving: boolean;
+  /** Set while its services are being moved: the id for their category, should it be a new one. */
+  spareId?: string;
 }
 
 /** The state of a category's two sheets. It lives outside the sheet beneath them, which drops its content when hidden. */
@@ -37,35 +36,38 @@ export function useCategoryEditor() {
 
   function open(category?: Category) {
     nameForm.reset({ name: category?.name ?? "" });
-    setEditing({ id: category?.id ?? newId(), opened: category, spareId: newId(), isMoving: false });
+    setEditing({ id: category?.id ?? newId(), opened: category });
   }
   if (!editing) return { open };
 
-  const { id, opened, spareId, isMoving } = editing;
+  const { id, opened, spareId } = editing;
   // A slow save must not close the category that is open by then.
   const close = () => setEditing((now) => (now?.id === id ? undefined : now));
   const remove = () => deleteRecord("categories", id).then(close);
 
+  const moveTo = (newCategoryId: string) => ({
+    form: moveForm,
+    close: () => setEditing({ id, opened }),
+    save: () =>
+      moveForm.submit(async ({ name }) => {
+        const categoryId = await ensureCategory(name, newCategoryId);
+        await Promise.all(services.map((service) => updateRecord("services", service.id, { categoryId })));
+        await remove();
+      }),
+  });
+
   const editor = {
     category: opened,
     services,
-    nameForm,
-    moveForm,
-    isMoving,
+    form: nameForm,
     close,
     remove,
     save: () => nameForm.submit((input) => saveRecord("categories", editing, input).then(close)),
     startMoving() {
       moveForm.reset({ name: "" });
-      setEditing({ ...editing, spareId: newId(), isMoving: true });
+      setEditing({ id, opened, spareId: newId() });
     },
-    stopMoving: () => setEditing({ ...editing, isMoving: false }),
-    moveAndRemove: () =>
-      moveForm.submit(async ({ name }) => {
-        const categoryId = await ensureCategory(name, spareId);
-        await Promise.all(services.map((service) => updateRecord("services", service.id, { categoryId })));
-        await remove();
-      }),
+    move: spareId === undefined ? undefined : moveTo(spareId),
   };
   return { open, editor };
 }
