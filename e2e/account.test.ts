@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
 
+import { apiAt } from "@/server/testing/api";
 import { field, openTab, press, see, seeNo, setUpApp, signIn } from "./support/app";
 import { storedText, storedToken } from "./support/device";
 
@@ -20,9 +21,6 @@ async function expectWiped(page, { email }) {
   await expect.poll(() => storedText(page)).not.toMatch(new RegExp(`Ana Díaz|Corner Garage|${email}`));
   expect(await storedToken(page)).toBeNull();
 }
-
-const callWith = (token, method, path) =>
-  fetch(app.server.url + path, { method, headers: { authorization: `Bearer ${token}` } });
 
 describe("Welcome", () => {
   test("a refused sign-in says so and keeps what was typed", async () => {
@@ -62,7 +60,7 @@ test("sign-out ends the token and wipes the browser, and the next account sees n
   await press(page, "Settings");
   await press(page, "Sign out");
   await expectWiped(page, shop);
-  await expect.poll(async () => (await callWith(token, "GET", "/business")).status).toBe(401);
+  await expect.poll(async () => (await apiAt(app.server.url, token).send("GET", "/business")).status).toBe(401);
 
   await signIn(page, (await app.shop()).email);
   await page.getByRole("heading", { name: "Calendar" }).waitFor();
@@ -88,7 +86,7 @@ test("a tab whose token was ended does not sign out the tab that has signed in s
 
 test("a refused token wipes the browser, and another account then sees nothing of the first", async () => {
   const { shop, page } = await openWithClient();
-  await callWith(await storedToken(page), "POST", "/auth/signout");
+  await apiAt(app.server.url, await storedToken(page)).post("/auth/signout");
   await page.clock.fastForward(31_000);
   await expectWiped(page, shop);
   await seeNo(page, "Ana Díaz");

@@ -1,6 +1,8 @@
 import { describe, expect, test } from "vitest";
 
+import { apiAt } from "@/server/testing/api";
 import { field, openTab, press, see, setUpApp, signIn } from "./support/app";
+import { storedToken } from "./support/device";
 import { expectTotals, expectWhen, pickClient, pickService, saveBooking, stock } from "./support/editor";
 import { at, MONDAY, TUESDAY } from "./support/shop";
 
@@ -180,8 +182,7 @@ test("a slow save leaves the screen that is open by then", async () => {
 
 /** Ends the page's token, taps Save and signs in again. */
 async function saveWithRefusedToken(shop, page) {
-  const token = await page.evaluate(() => localStorage.getItem("token"));
-  await fetch(`${shop.serverUrl}/auth/signout`, { method: "POST", headers: { authorization: `Bearer ${token}` } });
+  await apiAt(shop.serverUrl, await storedToken(page)).post("/auth/signout");
   await press(page, "Save");
   await see(page, "You were signed out.");
   await signIn(page, shop.email);
