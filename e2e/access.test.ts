@@ -89,7 +89,16 @@ test.each(["light", "dark"])(
     await openTab(page, "Services");
     await check("Services", "Oil change");
     await checkSheet("Oil change", "Edit service");
-    await checkSheet("Categories", "Tap one");
+    await press(page, "Categories");
+    await check("Categories", "Tap one");
+    await press(page, /^Edit Maintenance/);
+    await check("Category", "Edit category");
+    await checkSheet("Delete", "must move to another category");
+    await field(page, "Name").fill("Servicing");
+    await press(page, "Close");
+    await check("Question over a sheet", "Discard your changes?");
+    await press(page, "Discard");
+    await press(page, "Close");
     await press(page, "Packages", "radio");
     await checkSheet(/^Yearly/, "Edit package");
     await openTab(page, "Wallet");

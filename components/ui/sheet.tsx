@@ -37,7 +37,7 @@ function useSlideIn() {
 export function Sheet({ title, onClose, footer, holdsList, children }: SheetProps) {
   const isShown = !use(SheetsHidden);
   const { isCounted, isTopmost } = useLayer(isShown);
-  const isAsking = useIsAsking();
+  const isBeneath = useIsAsking() || !isTopmost;
   const insets = useSafeAreaInsets();
   const { formWidth } = useWidth();
   const translateY = useSlideIn();
@@ -53,9 +53,11 @@ export function Sheet({ title, onClose, footer, holdsList, children }: SheetProp
       supportedOrientations={["portrait", "landscape"]}
       visible={isShown}
       aria-label={title}
+      // In a browser a covered modal loses its role. A phone ignores this, and hides the box inside.
+      aria-hidden={isBeneath}
       onRequestClose={onClose}
     >
-      <Box aria-hidden={!isTopmost || isAsking} className="flex-1 bg-scrim/45" style={{ paddingTop: insets.top + 12 }}>
+      <Box aria-hidden={isBeneath} className="flex-1 bg-scrim/45" style={{ paddingTop: insets.top + 12 }}>
         <KeyboardAvoidingView behavior="padding" className="flex-1 items-center justify-end">
           <TapArea className="absolute inset-0" onTap={() => onClose()} />
           <Animated.View
