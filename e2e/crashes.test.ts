@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 
 import { openTab, press, see, setUpApp } from "./support/app";
+import { storedText } from "./support/device";
 
 const app = setUpApp();
 
@@ -8,6 +9,8 @@ test("screens whose script failed to load can be tried again", async () => {
   const shop = await app.shop();
   await shop.addClient("Ana Díaz");
   const page = await app.open(shop);
+  // Without its stored copy the app starts on the loading screen, which is in that script too.
+  await expect.poll(() => storedText(page)).toContain("Corner Garage");
   await page.route("**/later-screens-*.js", (route) => route.abort());
   await page.reload();
 
