@@ -59,6 +59,7 @@ export async function sendDraft({ draft, base, newId, bookAnyway, money }: Savin
     return createRecord("appointments", newId, booking.data);
   }
   // All of it, and not only what differs from `base`: a try whose answer was lost may have changed the rest.
+  // A deleted client is left out, so that one whom another device has chosen since is reported as `stale`.
   const clientId = fields.clientId ?? undefined;
   const change = appointmentChangeSchema.safeParse({ ...fields, clientId, version: base.version, bookAnyway });
   if (!change.success) throw invalid(fieldErrorsOf(change.error));
